@@ -1,0 +1,2 @@
+// PENDING(billing)
+export class FakeBilling {}

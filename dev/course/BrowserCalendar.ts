@@ -1,0 +1,2 @@
+// PENDING(course)
+export class BrowserCalendar {}

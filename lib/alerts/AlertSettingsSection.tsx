@@ -1,0 +1,4 @@
+// PENDING(alerts)
+export function AlertSettingsSection(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,2 @@
+// PENDING(alerts)
+export function useAlertsSync(): void {}

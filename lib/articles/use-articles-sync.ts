@@ -1,0 +1,2 @@
+// PENDING(articles)
+export function useArticlesSync(): void {}

@@ -1,0 +1,4 @@
+// PENDING(billing)
+export function SubscriptionSection(): React.ReactNode {
+  return null;
+}

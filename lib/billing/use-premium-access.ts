@@ -1,0 +1,5 @@
+// PENDING(billing)
+/** True while the cached entitlement's expiresAt is in the future. */
+export function usePremiumAccess(): boolean {
+  return false;
+}

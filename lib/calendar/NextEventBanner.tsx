@@ -1,0 +1,4 @@
+// PENDING(calendar)
+export function NextEventBanner(): React.ReactNode {
+  return null;
+}

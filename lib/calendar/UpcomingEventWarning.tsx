@@ -1,0 +1,4 @@
+// PENDING(calendar)
+export function UpcomingEventWarning(_props: { currencies: string[] }): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(alerts)
+export function ReminderButton(_props: { event: { id: string } }): React.ReactNode {
+  return null;
+}

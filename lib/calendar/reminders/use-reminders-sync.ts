@@ -1,0 +1,2 @@
+// PENDING(alerts)
+export function useRemindersSync(): void {}

@@ -1,0 +1,2 @@
+// PENDING(calendar)
+export function useCalendarSync(): void {}

@@ -1,0 +1,2 @@
+// PENDING(course)
+export function useCourseSync(): void {}

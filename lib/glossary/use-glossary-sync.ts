@@ -1,0 +1,2 @@
+// PENDING(assistant)
+export function useGlossarySync(): void {}

@@ -1,0 +1,4 @@
+// PENDING(markets)
+export function ChartTilePreview(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(markets)
+export function QuoteTicker(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PENDING(lead)
+export function MarketOpenCountdown(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,2 @@
+// PENDING(markets)
+export function useQuotesSync(): void {}

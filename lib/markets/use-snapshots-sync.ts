@@ -1,0 +1,2 @@
+// PENDING(lead)
+export function useSnapshotsSync(): void {}

@@ -1,0 +1,6 @@
+// PENDING(course)
+import type { DeviceCalendar } from './device-calendar';
+
+export function createSystemCalendar(): DeviceCalendar {
+  return {} as DeviceCalendar;
+}

@@ -1,0 +1,2 @@
+// PENDING(alerts)
+export interface PushService { requestPermission(): Promise<'granted' | 'denied'>; }
