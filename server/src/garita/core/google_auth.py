@@ -40,6 +40,7 @@ class GoogleTokenProvider:
 
     def __init__(self, service_account: ServiceAccount, scope: str) -> None:
         self._service_account = service_account
+        self._signing_key = jwt.Key.load(service_account.private_key.get_secret_value(), "RS256")
         self._scope = scope
         self._lock = asyncio.Lock()
         self._access_token = ""
@@ -80,5 +81,4 @@ class GoogleTokenProvider:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
-        private_key = self._service_account.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, algorithm="RS256")
+        return jwt.encode(claims, self._signing_key, algorithm="RS256")
