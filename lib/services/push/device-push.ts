@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -67,8 +69,12 @@ export function createDevicePush(): PushService {
 
     openNotificationSettings: () => Linking.openSettings(),
 
-    openExactAlarmSettings: () =>
-      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    async openExactAlarmSettings() {
+      // The package URI opens this app's switch instead of the list of all apps.
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package}`,
+      });
+    },
 
     async getToken() {
       if (!supportsRemoteNotifications) return null;
