@@ -1,0 +1,137 @@
+import { ApiError } from '@/lib/api/api-error';
+import type { DataLayer } from '@/lib/api/data-layer';
+import type { TokenStore } from '@/lib/services/token-store/token-store';
+
+import { deleteStoredUser, readStoredUser, type User, writeStoredUser } from './stored-user';
+
+interface Session {
+  token: string;
+  user: User;
+}
+
+/**
+ * Holds who is signed in. A stored session is a token in the keychain plus a user record in
+ * AsyncStorage. A token without the record is an orphan, left by an offline sign-out or by an
+ * earlier install: it signs nobody in and is revoked when the server can be reached.
+ */
+export class SessionStore {
+  private session: Session | null = null;
+  private orphanToken: string | null = null;
+  private readonly listeners = new Set<() => void>();
+  private readonly rejectionListeners = new Set<() => void>();
+  private readonly signOutTasks = new Set<() => Promise<unknown>>();
+
+  constructor(
+    private readonly dataLayer: DataLayer,
+    private readonly tokenStore: TokenStore,
+  ) {}
+
+  readonly getUser = (): User | null => this.session?.user ?? null;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Calls listener when a 401 has ended the session. */
+  subscribeToRejection(listener: () => void): () => void {
+    this.rejectionListeners.add(listener);
+    return () => this.rejectionListeners.delete(listener);
+  }
+
+  /** Runs task at each online sign-out, while the token is still valid. */
+  addSignOutTask(task: () => Promise<unknown>): () => void {
+    this.signOutTasks.add(task);
+    return () => this.signOutTasks.delete(task);
+  }
+
+  /** Loads the session and its cached queries from storage. Sends no request and never rejects. */
+  async restore(): Promise<void> {
+    try {
+      const [token, user] = await Promise.all([this.tokenStore.getToken(), readStoredUser()]);
+      if (token && user) this.setSession({ token, user });
+      else this.orphanToken = token;
+    } catch (error) {
+      logStorageError(error);
+    }
+    await this.dataLayer.persister.restore(this.getUser()?.id ?? null);
+  }
+
+  /** Adopts a session that the server has just issued. */
+  async startSession(session: Session): Promise<void> {
+    void this.revokeOrphanToken();
+    await this.switchSession(session);
+    await this.tokenStore
+      .setToken(session.token)
+      .then(() => writeStoredUser(session.user))
+      .catch(logStorageError);
+  }
+
+  async updateUser(user: User): Promise<void> {
+    if (this.session?.user.id !== user.id) return;
+    this.setSession({ ...this.session, user });
+    await writeStoredUser(user).catch(logStorageError);
+  }
+
+  /** Signs out on this phone, online or not, and revokes the token as soon as it can. */
+  async signOut(): Promise<void> {
+    if (this.dataLayer.connectivity.isOnline()) {
+      await Promise.allSettled([...this.signOutTasks].map((task) => task()));
+    }
+    if (!this.session) return;
+
+    this.orphanToken = this.session.token;
+    await Promise.all([this.switchSession(null), deleteStoredUser().catch(logStorageError)]);
+    void this.revokeOrphanToken();
+  }
+
+  /** Forgets a session that the server no longer accepts. */
+  async discardSession(): Promise<void> {
+    await Promise.all([
+      this.switchSession(null),
+      deleteStoredUser().catch(logStorageError),
+      this.tokenStore.deleteToken().catch(logStorageError),
+    ]);
+  }
+
+  async revokeOrphanToken(): Promise<void> {
+    const token = this.orphanToken;
+    if (!token) return;
+
+    try {
+      await this.dataLayer.api.post('/auth/sign-out', { token });
+    } catch (error) {
+      const isAlreadyRevoked = error instanceof ApiError && error.status === 401;
+      if (!isAlreadyRevoked) return;
+    }
+    if (this.orphanToken !== token) return;
+    this.orphanToken = null;
+    // A sign-in since then has replaced the stored token with its own.
+    if (!this.session) await this.tokenStore.deleteToken().catch(logStorageError);
+  }
+
+  private async switchSession(session: Session | null): Promise<void> {
+    const accountId = session?.user.id ?? null;
+    const isSameAccount = accountId === (this.getUser()?.id ?? null);
+    this.setSession(session);
+    if (!isSameAccount) await this.dataLayer.persister.switchAccount(accountId);
+  }
+
+  private setSession(session: Session | null): void {
+    this.session = session;
+    this.dataLayer.api.setCredentials(
+      session && { token: session.token, onUnauthorized: () => this.handleUnauthorized() },
+    );
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private handleUnauthorized(): void {
+    void this.discardSession();
+    this.rejectionListeners.forEach((listener) => listener());
+  }
+}
+
+/** The session in memory stays correct when storage fails; only the next launch is affected. */
+function logStorageError(error: unknown): void {
+  console.warn('Could not access the stored session', error);
+}
