@@ -1,0 +1,1 @@
+"""The development entry point, its fakes and its demonstration data. Production imports none."""

@@ -1,0 +1,3 @@
+# PENDING(assistant)
+class FakeChatModel:
+    async def close(self) -> None: ...

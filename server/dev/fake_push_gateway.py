@@ -1,0 +1,8 @@
+# PENDING(alerts)
+from fastapi import APIRouter
+
+router = APIRouter()
+
+
+class FakePushGateway:
+    async def close(self) -> None: ...

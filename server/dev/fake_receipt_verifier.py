@@ -1,0 +1,3 @@
+# PENDING(billing)
+class FakeReceiptVerifier:
+    async def close(self) -> None: ...

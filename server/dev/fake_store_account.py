@@ -1,0 +1,4 @@
+# PENDING(billing)
+from fastapi import APIRouter
+
+router = APIRouter()

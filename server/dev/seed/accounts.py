@@ -1,0 +1,24 @@
+"""The test accounts of dev/logins.json."""
+
+import json
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.settings import SERVER_DIRECTORY
+from garita.accounts.models import User
+from garita.accounts.passwords import hash_password
+from garita.accounts.service import find_user_by_email
+from garita.core.settings import Settings
+
+LOGINS: dict[str, dict[str, str]] = json.loads(
+    (SERVER_DIRECTORY.parent / "dev" / "logins.json").read_text()
+)
+
+
+async def seed_accounts(session: AsyncSession, _settings: Settings) -> None:
+    for role, login in LOGINS.items():
+        if await find_user_by_email(session, login["email"]) is None:
+            password_hash = await hash_password(login["password"])
+            session.add(
+                User(email=login["email"], password_hash=password_hash, is_editor=role == "editor")
+            )

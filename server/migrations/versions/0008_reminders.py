@@ -1,0 +1,6 @@
+# PENDING(alerts)
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,6 @@
+# PENDING(lead)
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None: ...

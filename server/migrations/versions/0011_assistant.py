@@ -1,0 +1,6 @@
+# PENDING(assistant)
+revision = "0011"
+down_revision = "0010"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,6 @@
+# PENDING(course)
+revision = "0012"
+down_revision = "0011"
+
+
+def upgrade() -> None: ...

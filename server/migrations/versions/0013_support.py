@@ -1,0 +1,6 @@
+# PENDING(course)
+revision = "0013"
+down_revision = "0012"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,5 @@
+# PENDING(accounts)
+from garita.core.jobs import Worker
+
+
+def register_jobs(worker: Worker) -> None: ...

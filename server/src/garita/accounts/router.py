@@ -1,0 +1,4 @@
+# PENDING(accounts)
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,5 @@
+# PENDING(alerts)
+from garita.core.jobs import Worker
+
+
+def register_jobs(worker: Worker, service: object) -> None: ...

@@ -1,0 +1,4 @@
+# PENDING(articles)
+from fastapi import APIRouter
+
+router = APIRouter()

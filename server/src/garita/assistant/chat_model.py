@@ -1,0 +1,3 @@
+# PENDING(assistant)
+class ChatModel:
+    async def close(self) -> None: ...

@@ -1,0 +1,5 @@
+# PENDING(assistant)
+from garita.core.jobs import Worker
+
+
+def register_jobs(worker: Worker) -> None: ...

@@ -1,0 +1,5 @@
+# PENDING(billing)
+from garita.core.jobs import Worker
+
+
+def register_jobs(worker: Worker, service: object) -> None: ...

@@ -1,0 +1,3 @@
+# PENDING(billing)
+class ReceiptVerifier:
+    async def close(self) -> None: ...

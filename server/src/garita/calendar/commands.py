@@ -1,0 +1,4 @@
+# PENDING(calendar)
+import click
+
+COMMANDS: list[click.Command] = []

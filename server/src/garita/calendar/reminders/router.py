@@ -1,0 +1,4 @@
+# PENDING(alerts)
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,4 @@
+# PENDING(calendar)
+from fastapi import APIRouter
+
+router = APIRouter()

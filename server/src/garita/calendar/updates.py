@@ -1,0 +1,8 @@
+# PENDING(calendar)
+from typing import Literal
+
+from garita.core.schemas import ApiModel
+
+
+class CalendarUpdate(ApiModel):
+    type: Literal["calendar"] = "calendar"

@@ -1,0 +1,57 @@
+"""The `garita` command."""
+
+import asyncio
+
+import click
+import uvicorn
+
+from garita.accounts.commands import COMMANDS as ACCOUNTS_COMMANDS
+from garita.calendar.commands import COMMANDS as CALENDAR_COMMANDS
+from garita.core.commands import report_errors, run_with_database
+from garita.core.logs import configure_logging
+from garita.core.migrations import upgrade_database
+from garita.core.settings import Settings, load_settings
+from garita.main import create_app
+from garita.markets.commands import COMMANDS as MARKETS_COMMANDS
+from garita.services import create_production_services
+from garita.worker import run_worker
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+cli = click.Group(
+    help="Run and operate the Garita server.",
+    commands=[*ACCOUNTS_COMMANDS, *CALENDAR_COMMANDS, *MARKETS_COMMANDS],
+)
+
+
+@cli.command("api")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", default=8000, show_default=True)
+def start_api(host: str, port: int) -> None:
+    """Serve the API and the console."""
+    configure_logging()
+    with report_errors():
+        app = create_app(load_settings(Settings), create_production_services())
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Send alerts and mail, and run the scheduled jobs."""
+    configure_logging()
+    with report_errors():
+        asyncio.run(run_worker(load_settings(Settings), create_production_services()))
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Bring the database to the current schema."""
+    run_with_database(upgrade_database)

@@ -1,0 +1,4 @@
+# PENDING(accounts)
+from garita.console.views import ConsoleSection
+
+VIEWS: list[type[ConsoleSection]] = []

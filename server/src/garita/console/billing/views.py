@@ -1,0 +1,4 @@
+# PENDING(billing)
+from garita.console.views import ConsoleSection
+
+VIEWS: list[type[ConsoleSection]] = []

@@ -1,0 +1,4 @@
+# PENDING(course)
+from garita.console.views import ConsoleSection
+
+VIEWS: list[type[ConsoleSection]] = []

@@ -1,0 +1,18 @@
+{# The create and edit page of a ServiceModelView. SQLAdmin reads the values of the `save` buttons. #}
+{% extends "console/form.html" %}
+{% from "console/macros.html" import removal_form, section_url %}
+
+{% block heading %}{{ model_view.name if obj else model_view.create_label }}{% endblock %}
+
+{% block actions %}
+  {% if obj and model_view.remove_label %}{{ removal_form(request, model_view, obj) }}{% endif %}
+{% endblock %}
+
+{% block buttons %}
+  <button class="button" name="save" value="Save">Guardar</button>
+  {% if model_view.can_edit %}
+    <button class="button-outline" name="save" value="Save and continue editing">Guardar y seguir</button>
+  {% endif %}
+  {% block extra_buttons %}{% endblock %}
+  <a class="button-text" href="{{ section_url(request, model_view) }}">Cancelar</a>
+{% endblock %}

@@ -1,0 +1,1 @@
+{% extends "console/record_form.html" %}

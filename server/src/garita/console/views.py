@@ -1,0 +1,166 @@
+"""Base classes of the console's sections."""
+
+import hashlib
+import json
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqladmin import BaseView, ModelView, expose
+from sqladmin.exceptions import ModelValidationError
+from sqladmin.flash import Flash
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.requests import Request
+from starlette.responses import RedirectResponse, Response
+
+from garita.console.context import begin_session
+from garita.console.formats import format_boolean, format_date, format_decimal, format_instant
+from garita.console.forms import ConsoleForm
+from garita.core.error_handlers import convert_to_domain_error
+from garita.core.errors import ConflictError, DomainError, NotFoundError
+
+VERSION_FIELD = "record_version"
+
+
+class ConsoleSection(BaseView):
+    description: ClassVar[str] = ""
+    """One sentence under the section's title and on the start page."""
+
+    max_body_size: ClassVar[int | None] = None
+    """Limit of requests under /console/<identity>, for a section that takes uploads."""
+
+
+class ConsolePage(ConsoleSection):
+    """A section with its own pages. Its first exposed method is the menu's target."""
+
+    async def render_page(
+        self, request: Request, template_name: str, status_code: int = 200, **context: object
+    ) -> Response:
+        context = {"title": self.name, "subtitle": self.description, **context}
+        return await self.templates.TemplateResponse(request, template_name, context, status_code)
+
+
+class ServiceModelView(ConsoleSection, ModelView):
+    """A list with forms, whose writes go through service functions and never straight to a model.
+
+    A subclass sets `form` and implements the record methods for what it allows. A DomainError
+    that they raise is shown on the form, which keeps what was typed.
+    """
+
+    form: ClassVar[type[ConsoleForm]] = ConsoleForm
+    create_label: ClassVar[str] = "Crear"
+    remove_label: ClassVar[str | None] = None
+    """Label of the button that calls remove_record. None hides it."""
+
+    can_delete = False
+    can_export = False
+    can_view_details = False
+    page_size = 25
+    column_type_formatters = {
+        type(None): lambda _value: "–",
+        bool: format_boolean,
+        date: format_date,
+        datetime: format_instant,
+        Decimal: format_decimal,
+    }
+
+    async def create_record(
+        self, request: Request, session: AsyncSession, values: dict[str, Any]
+    ) -> Any:
+        raise NotImplementedError(f"{type(self).__name__} sets can_create without create_record")
+
+    async def update_record(
+        self, request: Request, session: AsyncSession, record: Any, values: dict[str, Any]
+    ) -> None:
+        raise NotImplementedError(f"{type(self).__name__} sets can_edit without update_record")
+
+    async def remove_record(self, request: Request, session: AsyncSession, record: Any) -> None:
+        raise NotImplementedError(f"{type(self).__name__} sets remove_label without remove_record")
+
+    def get_form_values(self, record: Any) -> dict[str, Any]:
+        """Return the edit form's initial values: plain data, with no model instance."""
+        return {
+            field.name: getattr(record, field.name)
+            for field in self.form()
+            if hasattr(record, field.name)
+        }
+
+    def get_column_label(self, column_name: str) -> str:
+        labels = {getattr(key, "key", key): label for key, label in self.column_labels.items()}
+        return labels[column_name]
+
+    async def get_form_data_for_edit(self, obj: Any) -> dict[str, Any]:
+        return {**self.get_form_values(obj), VERSION_FIELD: self._compute_version(obj)}
+
+    async def get_object_for_edit(self, request: Request) -> Any:
+        async with begin_session(request) as session:
+            return await self.get_record(session, request.path_params["pk"])
+
+    async def get_record(self, session: AsyncSession, pk: str, *, lock: bool = False) -> Any:
+        try:
+            key = UUID(pk) if self.pk_columns[0].type.python_type is UUID else pk
+        except ValueError:
+            raise NotFoundError(f"pk must be a UUID, got {pk!r}") from None
+        row_lock = {"of": self.model} if lock else None
+        record: object = await session.get(self.model, key, with_for_update=row_lock)
+        if record is None:
+            raise NotFoundError(f"no {self.model.__name__} has the key {pk!r}")
+        return record
+
+    async def insert_model(self, request: Request, data: dict[str, Any]) -> Any:
+        del data[VERSION_FIELD]
+        async with self._begin_save(request, data) as session:
+            return await self.create_record(request, session, data)
+
+    async def update_model(self, request: Request, pk: str, data: dict[str, Any]) -> Any:
+        loaded_version = data.pop(VERSION_FIELD)
+        async with self._begin_save(request, data) as session:
+            record = await self.get_record(session, pk, lock=True)
+            if loaded_version != self._compute_version(record):
+                raise ConflictError(
+                    f"{self.model.__name__} {pk} changed after the form was loaded",
+                    message=(
+                        "Alguien guardó una versión más reciente mientras editabas. "
+                        "Copia tus cambios, abre de nuevo el registro y aplícalos allí."
+                    ),
+                )
+            await self.update_record(request, session, record, data)
+            return record
+
+    @expose("/remove/{pk}", methods=["POST"])
+    async def handle_removal(self, request: Request) -> Response:
+        if self.remove_label is None:
+            raise NotFoundError(f"{self.identity} does not allow removal")
+        try:
+            async with begin_session(request) as session:
+                record = await self.get_record(session, request.path_params["pk"], lock=True)
+                await self.remove_record(request, session, record)
+        except DomainError as error:
+            Flash.error(request, error.message)
+        else:
+            Flash.success(request, "Cambios guardados.")
+        return RedirectResponse(request.url_for("admin:list", identity=self.identity), 303)
+
+    @asynccontextmanager
+    async def _begin_save(
+        self, request: Request, values: dict[str, Any]
+    ) -> AsyncIterator[AsyncSession]:
+        try:
+            async with begin_session(request) as session:
+                yield session
+        except Exception as error:
+            # SQLAdmin would print any other exception's technical text on the form.
+            domain_error = convert_to_domain_error(error)
+            fields = {name: text for name, text in domain_error.fields.items() if name in values}
+            form_errors = (
+                [] if fields else [*domain_error.fields.values()] or [domain_error.message]
+            )
+            raise ModelValidationError(*form_errors, **fields) from error
+        Flash.success(request, "Cambios guardados.")
+
+    def _compute_version(self, record: Any) -> str:
+        serialized_values = json.dumps(self.get_form_values(record), default=str, sort_keys=True)
+        return hashlib.sha256(serialized_values.encode()).hexdigest()

@@ -1,0 +1,4 @@
+# PENDING(course)
+from fastapi import APIRouter
+
+router = APIRouter()

@@ -1,0 +1,4 @@
+# PENDING(assistant)
+from fastapi import APIRouter
+
+router = APIRouter()

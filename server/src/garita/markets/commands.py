@@ -1,0 +1,4 @@
+# PENDING(markets)
+import click
+
+COMMANDS: list[click.Command] = []

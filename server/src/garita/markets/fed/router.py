@@ -1,0 +1,4 @@
+# PENDING(lead)
+from fastapi import APIRouter
+
+router = APIRouter()

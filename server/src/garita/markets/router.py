@@ -1,0 +1,4 @@
+# PENDING(markets)
+from fastapi import APIRouter
+
+router = APIRouter()

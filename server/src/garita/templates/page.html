@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="es">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>{% block title %}{% endblock %} · Garita</title>
+    <link rel="icon" href="/static/logo.svg">
+    <link rel="stylesheet" href="/static/garita.css">
+    {% block head %}{% endblock %}
+  </head>
+  <body>
+    <main class="page">
+      <p class="brand"><img src="/static/logo.svg" alt="">Garita</p>
+      {% block content %}{% endblock %}
+    </main>
+  </body>
+</html>

@@ -1,0 +1,46 @@
+"""The worker process."""
+
+import asyncio
+import signal
+from contextlib import suppress
+from functools import partial
+
+from garita.accounts import jobs as accounts_jobs
+from garita.alerts import jobs as alerts_jobs
+from garita.articles import jobs as articles_jobs
+from garita.assistant import jobs as assistant_jobs
+from garita.billing import jobs as billing_jobs
+from garita.core.jobs import Worker
+from garita.core.mail import MAIL_KIND, deliver_mail
+from garita.core.outbox import delete_completed_messages
+from garita.core.rate_limits import delete_expired_counters
+from garita.core.settings import Settings
+from garita.markets import jobs as markets_jobs
+from garita.services import Services
+
+CLEANUP_INTERVAL_SECONDS = 3600
+
+
+def create_worker(settings: Settings, services: Services) -> Worker:
+    worker = Worker(settings)
+    worker.add_interval_job(delete_completed_messages, seconds=CLEANUP_INTERVAL_SECONDS)
+    worker.add_interval_job(delete_expired_counters, seconds=CLEANUP_INTERVAL_SECONDS)
+    if services.mailer is not None:
+        worker.add_outbox_consumer(MAIL_KIND, partial(deliver_mail, services.mailer), concurrency=2)
+    accounts_jobs.register_jobs(worker)
+    billing_jobs.register_jobs(worker, services.receipt_verifier)
+    alerts_jobs.register_jobs(worker, services.push_gateway)
+    articles_jobs.register_jobs(worker)
+    markets_jobs.register_jobs(worker)
+    assistant_jobs.register_jobs(worker)
+    return worker
+
+
+async def run_worker(settings: Settings, services: Services) -> None:
+    """Work until SIGINT or SIGTERM. A message in progress rolls back and is handled again."""
+    task = asyncio.create_task(create_worker(settings, services).run())
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
+    with suppress(asyncio.CancelledError):
+        await task
+    await services.close()
