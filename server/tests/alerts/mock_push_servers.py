@@ -1,0 +1,222 @@
+"""Loopback mocks of APNs and FCM, written from their documentation.
+
+They do not depend on pytest, so a benchmark can serve them from a process of its own.
+"""
+
+import asyncio
+import json
+import time
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+
+import jwt
+from aiohttp import web
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import ec, rsa
+from h2 import events
+from h2.config import H2Configuration
+from h2.connection import H2Connection
+from h2.settings import SettingCodes
+
+LOOPBACK_HOST = "127.0.0.1"
+MAX_PAYLOAD_BYTES = 4096
+APNS_MAX_STREAM_COUNT = 1000
+FCM_PROJECT_ID = "garita-test"
+
+
+@dataclass
+class MockRequest:
+    token: str
+    headers: dict
+    payload: dict
+
+
+@dataclass
+class MockResponse:
+    status: int = 200
+    body: object = None
+    headers: dict = field(default_factory=dict)
+
+
+class MockPushServer:
+    """Records requests and answers each with the result of `respond`.
+
+    `respond(request)` returns a `MockResponse`, or None to leave the request unanswered.
+    """
+
+    def __init__(self):
+        self.url = ""
+        self.requests = []
+        self.accepted_tokens = []
+        self.first_request_timestamp = None
+        self.respond = lambda request: MockResponse()
+
+    def handle_request(self, token, headers, content):
+        self.first_request_timestamp = self.first_request_timestamp or time.time()
+        request = MockRequest(token, headers, json.loads(content))
+        self.requests.append(request)
+        response = MockResponse(413) if len(content) > MAX_PAYLOAD_BYTES else self.respond(request)
+        if response and response.status == 200:
+            self.accepted_tokens.append(token)
+        return response
+
+
+def serialize_private_key(private_key):
+    return private_key.private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    ).decode()
+
+
+class ApnsConnection(asyncio.Protocol):
+    """One cleartext HTTP/2 connection. An HTTP/1.1 client cannot talk to it."""
+
+    def __init__(self, server):
+        self.server = server
+        self.connection = H2Connection(H2Configuration(client_side=False, header_encoding="utf-8"))
+        self.streams = {}
+
+    def connection_made(self, transport):
+        self.transport = transport
+        self.server.transports.append(transport)
+        self.connection.initiate_connection()
+        self.connection.update_settings(
+            {SettingCodes.MAX_CONCURRENT_STREAMS: APNS_MAX_STREAM_COUNT}
+        )
+        transport.write(self.connection.data_to_send())
+
+    def data_received(self, data):
+        completed_stream_ids = []
+        for event in self.connection.receive_data(data):
+            if isinstance(event, events.RequestReceived):
+                self.streams[event.stream_id] = (dict(event.headers), bytearray())
+            elif isinstance(event, events.DataReceived):
+                self.streams[event.stream_id][1].extend(event.data)
+                self.connection.acknowledge_received_data(len(event.data), event.stream_id)
+            elif isinstance(event, events.StreamEnded):
+                completed_stream_ids.append(event.stream_id)
+            elif isinstance(event, events.StreamReset):
+                self.streams.pop(event.stream_id, None)
+        for stream_id in completed_stream_ids:
+            if stream_id in self.streams:
+                self.answer_stream(stream_id)
+        self.transport.write(self.connection.data_to_send())
+
+    def answer_stream(self, stream_id):
+        headers, content = self.streams.pop(stream_id)
+        token = headers[":path"].removeprefix("/3/device/")
+        response = self.server.handle_request(token, headers, content)
+        if response is None:
+            return
+        self.connection.send_headers(
+            stream_id, [(":status", str(response.status))], end_stream=response.body is None
+        )
+        if response.body is not None:
+            self.connection.send_data(stream_id, json.dumps(response.body).encode(), True)
+
+
+class MockApns(MockPushServer):
+    def __init__(self):
+        super().__init__()
+        self.private_key = ec.generate_private_key(ec.SECP256R1())
+        self.transports = []
+
+    @asynccontextmanager
+    async def serve(self):
+        loop = asyncio.get_running_loop()
+        server = await loop.create_server(lambda: ApnsConnection(self), LOOPBACK_HOST, 0)
+        self.url = f"http://{LOOPBACK_HOST}:{server.sockets[0].getsockname()[1]}"
+        try:
+            yield self
+        finally:
+            server.close()
+            self.close_connections()
+
+    def close_connections(self):
+        for transport in self.transports:
+            transport.abort()
+
+    def write_credentials(self, directory):
+        """Write the signing key and return the `PushSettings` fields that use this mock."""
+        key_path = directory / "apns.p8"
+        key_path.write_text(serialize_private_key(self.private_key))
+        return {
+            "apns_key_path": key_path,
+            "apns_key_id": "KEY123",
+            "apns_team_id": "TEAM123",
+            "apns_bundle_id": "test.garita",
+            "apns_url": self.url,
+        }
+
+
+class MockFcm(MockPushServer):
+    """Serves `messages:send` and the OAuth token endpoint."""
+
+    def __init__(self):
+        super().__init__()
+        self.private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+        self.assertions = []
+        self.access_token = None
+        self.token_endpoint_status = 200
+
+    @asynccontextmanager
+    async def serve(self):
+        application = web.Application()
+        application.router.add_post("/token", self.issue_access_token)
+        application.router.add_post(
+            f"/v1/projects/{FCM_PROJECT_ID}/messages:send", self.receive_message
+        )
+        runner = web.AppRunner(
+            application, access_log=None, handler_cancellation=True, shutdown_timeout=0.1
+        )
+        await runner.setup()
+        await web.TCPSite(runner, LOOPBACK_HOST, 0, backlog=1024).start()
+        self.url = f"http://{LOOPBACK_HOST}:{runner.addresses[0][1]}"
+        try:
+            yield self
+        finally:
+            await runner.cleanup()
+
+    async def issue_access_token(self, request):
+        if self.token_endpoint_status != 200:
+            return web.Response(status=self.token_endpoint_status)
+        form = await request.post()
+        assert form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
+        public_key = jwt.Key.load(self.private_key.public_key(), "RS256")
+        self.assertions.append(
+            jwt.decode(form["assertion"], public_key, ["RS256"], audience=f"{self.url}/token")
+        )
+        self.access_token = self.access_token or f"access-token-{len(self.assertions)}"
+        return web.json_response({"access_token": self.access_token, "expires_in": 3599})
+
+    async def receive_message(self, request):
+        if request.headers.get("Authorization") != f"Bearer {self.access_token}":
+            return web.json_response({"error": {"status": "UNAUTHENTICATED"}}, status=401)
+        content = await request.read()
+        token = json.loads(content)["message"]["token"]
+        response = self.handle_request(token, request.headers, content)
+        if response is None:
+            await asyncio.Event().wait()
+        return web.json_response(
+            response.body or {}, status=response.status, headers=response.headers
+        )
+
+    def write_credentials(self, directory):
+        """Write the service account and return the `PushSettings` fields that use this mock."""
+        key_path = directory / "service-account.json"
+        service_account = {
+            "project_id": FCM_PROJECT_ID,
+            "client_email": "push@garita.test",
+            "private_key": serialize_private_key(self.private_key),
+            "token_uri": f"{self.url}/token",
+        }
+        key_path.write_text(json.dumps(service_account))
+        return {"fcm_service_account_path": key_path, "fcm_url": self.url}
+
+
+def build_apns_error(status, reason, **fields):
+    return MockResponse(status, {"reason": reason, **fields})
+
+
+def build_fcm_error(status, error_code, headers=None):
+    detail = {"@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError", "errorCode": error_code}
+    return MockResponse(status, {"error": {"code": status, "details": [detail]}}, headers or {})
