@@ -65,11 +65,15 @@ class FakePushGateway:
 
 
 @router.post("/dev/push/collect")
-async def collect_pushes(request: CollectRequest, session: DatabaseSession) -> list[PushNotification]:
+async def collect_pushes(
+    request: CollectRequest, session: DatabaseSession
+) -> list[PushNotification]:
     """Remove and return the notifications that wait for the token, oldest first."""
     await _create_table(session)
     rows = await session.execute(
-        delete(pending_pushes).where(pending_pushes.c.token == request.token).returning(pending_pushes)
+        delete(pending_pushes)
+        .where(pending_pushes.c.token == request.token)
+        .returning(pending_pushes)
     )
     return [PushNotification(**row.notification) for row in sorted(rows, key=lambda row: row.id)]
 

@@ -218,5 +218,8 @@ def build_apns_error(status, reason, **fields):
 
 
 def build_fcm_error(status, error_code, headers=None):
-    detail = {"@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError", "errorCode": error_code}
+    detail = {
+        "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError",
+        "errorCode": error_code,
+    }
     return MockResponse(status, {"error": {"code": status, "details": [detail]}}, headers or {})

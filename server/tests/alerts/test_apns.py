@@ -91,7 +91,10 @@ async def test_expired_provider_token_is_renewed(gateway, apns):
         (build_apns_error(400, "BadDeviceToken"), TokenRefused("BadDeviceToken")),
         (build_apns_error(400, "DeviceTokenNotForTopic"), TokenRefused("DeviceTokenNotForTopic")),
         (build_apns_error(400, "IdleTimeout"), TemporaryFailure("IdleTimeout", 1)),
-        (build_apns_error(403, "ExpiredProviderToken"), TemporaryFailure("ExpiredProviderToken", 1)),
+        (
+            build_apns_error(403, "ExpiredProviderToken"),
+            TemporaryFailure("ExpiredProviderToken", 1),
+        ),
         (build_apns_error(403, "InvalidProviderToken"), PermanentFailure("InvalidProviderToken")),
         (build_apns_error(429, "TooManyRequests"), TemporaryFailure("TooManyRequests", 60)),
         (build_apns_error(503, "Shutdown"), TemporaryFailure("Shutdown", 900)),

@@ -47,7 +47,9 @@ async def test_each_device_goes_through_the_service_of_its_platform(
 async def test_apns_unregistered_token_is_deleted_unless_registered_since(
     session, push_worker, apns, age_hours, expected_tokens
 ):
-    await create_device(session, token="iphone", updated_at=get_current_time() - timedelta(minutes=1))
+    await create_device(
+        session, token="iphone", updated_at=get_current_time() - timedelta(minutes=1)
+    )
     invalidated_at = get_current_time() - timedelta(hours=age_hours)
     timestamp = int(invalidated_at.timestamp() * 1000)
     apns.respond = lambda request: build_apns_error(410, "Unregistered", timestamp=timestamp)
