@@ -24,3 +24,5 @@ ISSUERS_BY_CURRENCY = {
     # Exports mark a worldwide event, such as an OPEC meeting, with "All".
     "ALL": Issuer("UN", ZoneInfo("UTC")),
 }
+
+COUNTRIES = (*(issuer.country for issuer in ISSUERS_BY_CURRENCY.values()), "PR", "DE", "FR", "IT", "ES")

@@ -11,7 +11,7 @@ from garita.calendar.audit import record_change
 from garita.calendar.figures import are_figures_equal
 from garita.calendar.models import ChangeKind, EconomicEvent, EventStatus, Indicator
 from garita.calendar.reminders.service import notify_event_moved
-from garita.calendar.schedule import Schedule, format_schedule, get_schedule, get_source_week
+from garita.calendar.schedule import Schedule, format_schedule, get_source_week
 from garita.calendar.service import lock_events
 from garita.calendar.updates import publish_calendar_change
 from garita.core.errors import ConflictError
@@ -30,8 +30,8 @@ class EventDetails:
 def list_differences(event: EconomicEvent, details: EventDetails) -> list[str]:
     """Return one Spanish phrase for each field of event that details changes."""
     differences = []
-    if details.schedule != get_schedule(event):
-        old_schedule = format_schedule(get_schedule(event))
+    if details.schedule != event.schedule:
+        old_schedule = format_schedule(event.schedule)
         differences.append(f"Fecha: {old_schedule} → {format_schedule(details.schedule)}")
     if details.importance != event.importance:
         differences.append(f"Importancia: {event.importance} → {details.importance}")
@@ -68,7 +68,7 @@ async def apply_details(
     differences = list_differences(event, details)
     if not differences:
         return
-    is_moved = details.schedule != get_schedule(event)
+    is_moved = details.schedule != event.schedule
     kind = ChangeKind.MOVED if is_moved else ChangeKind.EDITED
     record_change(session, event, kind, author, "; ".join(differences))
     _set_details(event, details)

@@ -1,6 +1,8 @@
 """The indicator catalogue."""
 
 import re
+from collections.abc import Mapping
+from typing import Any
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -26,21 +28,24 @@ async def count_unreviewed_indicators(session: AsyncSession) -> int:
     return (await session.execute(select(func.count()).where(Indicator.needs_review))).scalar_one()
 
 
-async def save_indicator(session: AsyncSession, indicator: Indicator) -> None:
-    """Store an indicator that an editor created or changed, which counts as its review."""
-    with session.no_autoflush:
-        duplicate_id = await session.scalar(
-            select(Indicator.id).where(
-                Indicator.currency == indicator.currency,
-                func.lower(Indicator.source_title) == indicator.source_title.lower(),
-                Indicator.id != indicator.id,
-            )
+async def save_indicator(
+    session: AsyncSession, indicator: Indicator, values: Mapping[str, Any]
+) -> None:
+    """Store an editor's values in a new or existing indicator, which counts as its review."""
+    duplicate_id = await session.scalar(
+        select(Indicator.id).where(
+            Indicator.currency == values["currency"],
+            func.lower(Indicator.source_title) == values["source_title"].lower(),
+            Indicator.id != indicator.id,
         )
+    )
     if duplicate_id:
         raise InvalidInputError(
             f"indicator {duplicate_id} has the same currency and source_title",
             fields={"source_title": "Ya hay un indicador con este título y esta moneda."},
         )
+    for name, value in values.items():
+        setattr(indicator, name, value)
     indicator.needs_review = False
     session.add(indicator)
     await publish_calendar_change(session)

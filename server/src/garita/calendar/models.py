@@ -7,19 +7,12 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from garita.alerts.event_types import EventType
 from garita.calendar.figures import FigureUnit, Surprise, compare_with_consensus, find_unit
+from garita.calendar.schedule import EventTiming, Schedule
 from garita.core.models import Base, CreatedAt, PrimaryKey
 
 MAX_TITLE_LENGTH = 120
 MAX_EXPLANATION_LENGTH = 600
 MAX_SUMMARY_LENGTH = 160
-
-
-class EventTiming(StrEnum):
-    """An all-day or tentative event has only a date, which is stored as noon UTC."""
-
-    EXACT = "exact"
-    ALL_DAY = "all_day"
-    TENTATIVE = "tentative"
 
 
 class EventStatus(StrEnum):
@@ -90,6 +83,10 @@ class EconomicEvent(Base):
     released_at: Mapped[datetime | None]
 
     indicator: Mapped[Indicator] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(self.datetime_utc, self.timing)
 
     @property
     def title(self) -> str:

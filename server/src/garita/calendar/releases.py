@@ -9,14 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.calendar.audit import record_change
 from garita.calendar.figures import (
-    InvalidFigureError,
     are_figures_equal,
     is_far_from_consensus,
     normalize_figure,
 )
-from garita.calendar.models import ChangeKind, EconomicEvent, EventStatus, EventTiming
+from garita.calendar.models import MAX_SUMMARY_LENGTH, ChangeKind, EconomicEvent, EventStatus
+from garita.calendar.schedule import EventTiming
 from garita.calendar.release_alerts import enqueue_release_alerts
-from garita.calendar.schedule import format_schedule, get_schedule
+from garita.calendar.schedule import format_schedule
 from garita.calendar.service import lock_events
 from garita.calendar.updates import publish_calendar_change
 from garita.core.clock import get_current_time
@@ -75,7 +75,7 @@ def _normalize_results(
     for event in events:
         try:
             result = _normalize_result(event, results[event.id])
-        except InvalidFigureError as error:
+        except InvalidInputError as error:
             errors[event] = error
             continue
         if result == EventResult(event.actual, event.summary):
@@ -93,9 +93,15 @@ def _normalize_results(
 def _normalize_result(event: EconomicEvent, result: EventResult) -> EventResult:
     typed_actual = (result.actual or "").strip()
     actual = normalize_figure(typed_actual, event.unit) if typed_actual else event.actual
+    summary = " ".join((result.summary or "").split())
+    if len(summary) > MAX_SUMMARY_LENGTH:
+        raise InvalidInputError(
+            f"summary must have at most {MAX_SUMMARY_LENGTH} characters, got {len(summary)}",
+            message=f"El resumen admite {MAX_SUMMARY_LENGTH} caracteres como máximo.",
+        )
     return EventResult(
         actual=event.actual if are_figures_equal(actual, event.actual) else actual,
-        summary=" ".join((result.summary or "").split()) or event.summary,
+        summary=summary or event.summary,
     )
 
 
@@ -106,7 +112,7 @@ def _require_plausible_results(new_results: Mapping[EconomicEvent, EventResult])
         if event.datetime_utc - get_current_time() > MAX_UNCONFIRMED_ADVANCE:
             errors[event] = ConfirmationRequiredError(
                 f"the event is not due until {event.datetime_utc.isoformat()}",
-                message=f"Aún no es la hora: sale el {format_schedule(get_schedule(event))}.",
+                message=f"Aún no es la hora: sale el {format_schedule(event.schedule)}.",
             )
         elif (
             actual

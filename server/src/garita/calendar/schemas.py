@@ -6,7 +6,8 @@ from pydantic import Field, model_validator
 
 from garita.alerts.event_types import EventType
 from garita.calendar.figures import MAX_FIGURE_LENGTH, Surprise
-from garita.calendar.models import MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH, EventStatus, EventTiming
+from garita.calendar.models import MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH, EventStatus
+from garita.calendar.schedule import EventTiming
 from garita.core.schemas import ApiModel, Instant
 
 MAX_RESULTS_PER_REQUEST = 50
@@ -56,9 +57,7 @@ class CalendarResult(ApiModel):
     summary: str | None = Field(default=None, max_length=MAX_SUMMARY_LENGTH)
 
     @model_validator(mode="after")
-    def check_required_fields(self) -> Self:
-        if not (self.event_id or (self.currency and self.source_title and self.datetime_utc)):
-            raise ValueError("eventId, or currency, sourceTitle and datetimeUtc, is required")
+    def require_outcome(self) -> Self:
         if not ((self.actual or "").strip() or (self.summary or "").strip()):
             raise ValueError("actual or summary is required")
         return self

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from garita.calendar.models import (
     RELEASED_STATUSES,
@@ -136,6 +136,7 @@ async def list_changes(session: AsyncSession, event_ids: Collection[UUID]) -> li
     statement = (
         select(EventChange)
         .where(EventChange.event_id.in_(event_ids))
+        .options(joinedload(EventChange.event))
         .order_by(EventChange.id.desc())
     )
     return list(await session.scalars(statement))

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 
 from garita.calendar.imports.records import Record
-from garita.calendar.models import EventTiming
+from garita.calendar.schedule import EventTiming
 from garita.calendar.schedule import MAX_YEAR, MIN_YEAR, Schedule, create_untimed_schedule
 
 MONTH_FIRST_FORMATS = ("%m-%d-%Y", "%m-%d-%y")

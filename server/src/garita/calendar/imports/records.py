@@ -7,7 +7,7 @@ from dataclasses import dataclass
 
 from garita.core.tabular import FileFormatError, parse_rows, read_lines
 
-MAX_FILE_BYTES = 1024 * 1024
+MAX_FILE_BYTES = 512 * 1024
 REQUIRED_COLUMNS = ("title", "country", "date", "impact", "forecast", "previous")
 
 
@@ -32,7 +32,7 @@ def read_records(content: bytes) -> list[Record]:
     if len(content) > MAX_FILE_BYTES:
         raise FileFormatError(
             f"file is larger than {MAX_FILE_BYTES} bytes",
-            "El archivo pesa más de 1 MB. Importa menos semanas a la vez.",
+            "El archivo pesa más de 512 KB. Importa menos semanas a la vez.",
         )
     lines = list(read_lines(io.BytesIO(content)))
     text = "".join(lines)

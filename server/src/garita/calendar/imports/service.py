@@ -11,8 +11,9 @@ from garita.calendar.editing import EventDetails, add_event, apply_details, list
 from garita.calendar.figures import FigureUnit, find_unit
 from garita.calendar.imports.parser import CalendarFileError, CalendarRow, parse_calendar
 from garita.calendar.indicators import create_unreviewed_indicator, list_indicators
-from garita.calendar.models import EconomicEvent, EventTiming, Indicator
-from garita.calendar.schedule import get_schedule, get_source_week
+from garita.calendar.models import EconomicEvent, Indicator
+from garita.calendar.schedule import EventTiming
+from garita.calendar.schedule import get_source_week
 from garita.calendar.service import select_events
 from garita.calendar.updates import publish_calendar_change
 from garita.core.tabular import FileFormatError
@@ -138,5 +139,5 @@ def _merge_details(stored_event: EconomicEvent | None, details: EventDetails) ->
     """Keep the time at which a tentative event was released."""
     is_tentative = details.schedule.timing == EventTiming.TENTATIVE
     if stored_event and stored_event.is_released and is_tentative:
-        return replace(details, schedule=get_schedule(stored_event))
+        return replace(details, schedule=stored_event.schedule)
     return details

@@ -1,4 +1,7 @@
-# PENDING(calendar)
+from garita.console.calendar.events import EventView
+from garita.console.calendar.imports import CalendarImportPage
+from garita.console.calendar.indicators import IndicatorView
+from garita.console.calendar.releases import ReleasePage
 from garita.console.views import ConsoleSection
 
-VIEWS: list[type[ConsoleSection]] = []
+VIEWS: list[type[ConsoleSection]] = [ReleasePage, EventView, CalendarImportPage, IndicatorView]
