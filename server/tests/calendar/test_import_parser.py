@@ -7,8 +7,7 @@ from hypothesis import strategies as st
 
 from garita.calendar.editing import EventDetails
 from garita.calendar.imports.parser import CalendarFileError, parse_calendar
-from garita.calendar.schedule import EventTiming
-from garita.calendar.schedule import Schedule
+from garita.calendar.schedule import EventTiming, Schedule
 from tests.factories.calendar import CSV_HEADER, build_csv
 
 CPI_LINE = "CPI m/m,USD,01-13-2027,1:30pm,High,0.3%,0.2%"

@@ -25,4 +25,6 @@ ISSUERS_BY_CURRENCY = {
     "ALL": Issuer("UN", ZoneInfo("UTC")),
 }
 
-COUNTRIES = (*(issuer.country for issuer in ISSUERS_BY_CURRENCY.values()), "PR", "DE", "FR", "IT", "ES")
+# Countries that use another issuer's currency.
+MEMBER_COUNTRIES = ["PR", "DE", "FR", "IT", "ES"]
+COUNTRIES = [issuer.country for issuer in ISSUERS_BY_CURRENCY.values()] + MEMBER_COUNTRIES

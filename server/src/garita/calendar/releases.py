@@ -14,9 +14,8 @@ from garita.calendar.figures import (
     normalize_figure,
 )
 from garita.calendar.models import MAX_SUMMARY_LENGTH, ChangeKind, EconomicEvent, EventStatus
-from garita.calendar.schedule import EventTiming
 from garita.calendar.release_alerts import enqueue_release_alerts
-from garita.calendar.schedule import format_schedule
+from garita.calendar.schedule import EventTiming, format_schedule
 from garita.calendar.service import lock_events
 from garita.calendar.updates import publish_calendar_change
 from garita.core.clock import get_current_time

@@ -5,8 +5,13 @@ from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 
 from garita.calendar.imports.records import Record
-from garita.calendar.schedule import EventTiming
-from garita.calendar.schedule import MAX_YEAR, MIN_YEAR, Schedule, create_untimed_schedule
+from garita.calendar.schedule import (
+    MAX_YEAR,
+    MIN_YEAR,
+    EventTiming,
+    Schedule,
+    create_untimed_schedule,
+)
 
 MONTH_FIRST_FORMATS = ("%m-%d-%Y", "%m-%d-%y")
 DAY_FIRST_FORMATS = ("%d-%m-%Y", "%d-%m-%y")

@@ -9,8 +9,7 @@ from garita.calendar.figures import InvalidFigureError, normalize_figure
 from garita.calendar.imports.dates import DateFormats, choose_date_formats, parse_schedule
 from garita.calendar.imports.records import Record, read_records
 from garita.calendar.models import MAX_TITLE_LENGTH
-from garita.calendar.schedule import EventTiming
-from garita.calendar.schedule import create_untimed_schedule
+from garita.calendar.schedule import EventTiming, create_untimed_schedule
 from garita.core.errors import InvalidInputError
 from garita.core.tabular import FileFormatError
 

@@ -12,8 +12,7 @@ from garita.calendar.figures import FigureUnit, find_unit
 from garita.calendar.imports.parser import CalendarFileError, CalendarRow, parse_calendar
 from garita.calendar.indicators import create_unreviewed_indicator, list_indicators
 from garita.calendar.models import EconomicEvent, Indicator
-from garita.calendar.schedule import EventTiming
-from garita.calendar.schedule import get_source_week
+from garita.calendar.schedule import EventTiming, get_source_week
 from garita.calendar.service import select_events
 from garita.calendar.updates import publish_calendar_change
 from garita.core.tabular import FileFormatError

@@ -6,8 +6,7 @@ from wtforms.validators import InputRequired
 from garita.calendar.editing import EventDetails
 from garita.calendar.figures import FigureUnit, InvalidFigureError, normalize_figure
 from garita.calendar.models import Indicator
-from garita.calendar.schedule import EventTiming
-from garita.calendar.schedule import Schedule, create_untimed_schedule
+from garita.calendar.schedule import EventTiming, Schedule, create_untimed_schedule
 from garita.console.calendar.labels import IMPORTANCE_LABELS
 from garita.console.forms import ConsoleForm, InstantField, TrimmedTextField
 from garita.core.clock import PUERTO_RICO_TIME_ZONE

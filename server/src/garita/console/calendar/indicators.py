@@ -58,7 +58,7 @@ class IndicatorForm(ConsoleForm):
         "Dato principal",
         description="Encabeza la alerta cuando sale junto a otros de igual importancia.",
     )
-    currency = SelectField("Moneda", choices=list(ISSUERS_BY_CURRENCY))
+    currency = SelectField("Moneda", choices=[(code, code) for code in ISSUERS_BY_CURRENCY])
     source_title = TrimmedTextField(
         "Título en la fuente",
         validators=TITLE_VALIDATORS,

@@ -1,5 +1,7 @@
 """Spanish names and formatters that the calendar's templates use."""
 
+from typing import Any
+
 from garita.calendar.models import ChangeKind, EventStatus
 from garita.calendar.schedule import format_day, format_schedule, format_time
 from garita.core.countries import get_country_name
@@ -23,7 +25,7 @@ CHANGE_LABELS = {
     ChangeKind.RESTORED: "Restablecido",
 }
 
-TEMPLATE_HELPERS = {
+TEMPLATE_HELPERS: dict[str, Any] = {
     "importance_labels": IMPORTANCE_LABELS,
     "status_labels": STATUS_LABELS,
     "change_labels": CHANGE_LABELS,

@@ -12,8 +12,8 @@ from starlette.responses import RedirectResponse, Response
 
 from garita.calendar import service
 from garita.calendar.models import MAX_SUMMARY_LENGTH, EconomicEvent, EventStatus
-from garita.calendar.schedule import EventTiming
 from garita.calendar.releases import ConfirmationRequiredError, EventResult, release_events
+from garita.calendar.schedule import EventTiming
 from garita.console.calendar.labels import TEMPLATE_HELPERS
 from garita.console.context import begin_session, get_editor
 from garita.console.views import ConsolePage
