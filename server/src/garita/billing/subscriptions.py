@@ -7,17 +7,22 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.accounts.models import User
-from garita.billing.entitlements import refresh_entitlements
+from garita.billing.entitlements import list_valid_subscriptions, refresh_entitlements
 from garita.billing.errors import SubscriptionInUseError
 from garita.billing.models import Subscription
 from garita.billing.verifier import SubscriptionState
+from garita.core.clock import get_current_time
 
 
-async def claim_subscription(session: AsyncSession, state: SubscriptionState, user_id: UUID) -> None:
-    """Record a receipt that user_id presented, or raise if it serves another account."""
+async def claim_subscription(session: AsyncSession, state: SubscriptionState, user_id: UUID) -> bool:
+    """Record a receipt that user_id presented, and return whether it gives access now."""
     subscription = await record_subscription(session, state, claimant_id=user_id)
     if subscription.user_id != user_id:
         raise SubscriptionInUseError(f"subscription is bound to an account other than {user_id}")
+    return (
+        subscription in await list_valid_subscriptions(session, user_id)
+        and subscription.access_expires_at > get_current_time()
+    )
 
 
 async def record_subscription(
