@@ -1,4 +1,4 @@
-"""Makes the `premium` test account a member."""
+"""Gives the `premium` test account a yearly subscription."""
 
 from datetime import timedelta
 
@@ -6,14 +6,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import LOGINS
 from garita.accounts.service import find_user_by_email
-from garita.billing.models import Entitlement, Plan
+from garita.billing.products import Plan, Store
+from garita.billing.subscriptions import record_subscription
+from garita.billing.verifier import SubscriptionState
 from garita.core.clock import get_current_time
 from garita.core.settings import Settings
 
 
 async def seed_billing(session: AsyncSession, _settings: Settings) -> None:
     if user := await find_user_by_email(session, LOGINS["premium"]["email"]):
-        expires_at = get_current_time() + timedelta(days=365)
-        await session.merge(
-            Entitlement(user_id=user.id, plan=Plan.YEARLY, expires_at=expires_at, source="demo")
+        now = get_current_time()
+        state = SubscriptionState(
+            store=Store.APP_STORE,
+            external_id="demo-subscription",
+            plan=Plan.YEARLY,
+            account_id=user.id,
+            started_at=now,
+            expires_at=now + timedelta(days=365),
+            observed_at=now,
         )
+        await record_subscription(session, state)
