@@ -77,7 +77,8 @@ class AppStoreSigner:
             for name, value in payload.items()
             if value is not None
         }
-        return jwt.encode(claims, self.leaf_key, "ES256", headers={"x5c": self.encoded_chain})
+        signing_key = jwt.Key.load(self.leaf_key, "ES256")
+        return jwt.encode(claims, signing_key, headers={"x5c": self.encoded_chain})
 
     def sign_transaction(self, purchase_date, **fields):
         """Sign a 30-day period that starts at `purchase_date`. `fields` use Apple's names."""

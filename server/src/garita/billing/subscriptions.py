@@ -14,7 +14,9 @@ from garita.billing.verifier import SubscriptionState
 from garita.core.clock import get_current_time
 
 
-async def claim_subscription(session: AsyncSession, state: SubscriptionState, user_id: UUID) -> bool:
+async def claim_subscription(
+    session: AsyncSession, state: SubscriptionState, user_id: UUID
+) -> bool:
     """Record a receipt that user_id presented, and return whether it gives access now."""
     subscription = await record_subscription(session, state, claimant_id=user_id)
     if subscription.user_id != user_id:

@@ -45,7 +45,7 @@ def decode_signed_payload(
             SignedPayload.model_validate(unverified["payload"]),
             root_certificate,
         )
-        return payload_type.model_validate(jwt.decode(token, public_key, algorithms=["ES256"]))
+        return payload_type.model_validate(jwt.decode(token, public_key))
     except ValidationError as error:
         field_names = [".".join(map(str, item["loc"])) for item in error.errors()]
         raise InvalidReceiptError(f"signed payload has invalid fields {field_names}") from error
@@ -62,7 +62,7 @@ def decode_signed_payload(
 
 def _verify_chain(
     header: SignatureHeader, payload: SignedPayload, root_certificate: x509.Certificate
-) -> EllipticCurvePublicKey:
+) -> jwt.Key:
     # The third certificate is the sender's claim of a root, and is never trusted.
     leaf, intermediate = map(x509.load_der_x509_certificate, header.certificates[:2])
     chain_verifier = (
@@ -82,4 +82,4 @@ def _verify_chain(
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise InvalidReceiptError(f"leaf key must be an EC key, got {type(public_key).__name__}")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")
