@@ -1,4 +1,6 @@
 // PENDING(billing)
-export function BillingMenuSection(_props: { billing: import('./FakeBilling').FakeBilling }): React.ReactNode {
+export function BillingMenuSection(_props: {
+  billing: import('./FakeBilling').FakeBilling;
+}): React.ReactNode {
   return null;
 }

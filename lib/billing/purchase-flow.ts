@@ -20,8 +20,7 @@ export type BillingOutcome =
   | { status: 'unverified' };
 
 type Submission =
-  | { status: 'granted' | 'expired' }
-  | { status: 'rejected' | 'retryable'; error: unknown };
+  { status: 'granted' | 'expired' } | { status: 'rejected' | 'retryable'; error: unknown };
 
 interface PurchaseFlowDependencies {
   api: ApiClient;
@@ -118,7 +117,10 @@ function convertSubmission(submission: Submission): BillingOutcome {
     case 'granted':
       return { status: 'purchased' };
     case 'expired':
-      return { status: 'failed', reason: t`La tienda devolvió una compra vencida. Intenta de nuevo.` };
+      return {
+        status: 'failed',
+        reason: t`La tienda devolvió una compra vencida. Intenta de nuevo.`,
+      };
     case 'retryable':
       return { status: 'unverified' };
     case 'rejected':

@@ -28,7 +28,8 @@ function useUnfinishedPurchaseSync(): void {
 
   useEffect(() => {
     if (!userId || !isOnline) return;
-    const submitPurchases = () => void purchaseFlow.submitUnfinishedPurchases().catch(logStoreError);
+    const submitPurchases = () =>
+      void purchaseFlow.submitUnfinishedPurchases().catch(logStoreError);
 
     submitPurchases();
     const unsubscribeFromStore = billing.onPurchaseUpdate(submitPurchases);

@@ -15,9 +15,12 @@ it.each([
   [10, 120, 0],
   [10, 150, 0],
   [0, 100, 0],
-])('saves on a monthly price of %d with a yearly price of %d: %d%%', (monthly, yearly, expected) => {
-  expect(calculateSavings(monthly, yearly)).toBe(expected);
-});
+])(
+  'saves on a monthly price of %d with a yearly price of %d: %d%%',
+  (monthly, yearly, expected) => {
+    expect(calculateSavings(monthly, yearly)).toBe(expected);
+  },
+);
 
 it('returns 0 when the store has only one plan', () => {
   expect(calculateYearlySavingsPercent([{ id: 'yearly', price: 99, displayPrice: '' }])).toBe(0);

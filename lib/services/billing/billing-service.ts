@@ -21,9 +21,7 @@ export interface StorePurchase {
 export type Interruption = { status: 'cancelled' } | { status: 'failed'; reason: string };
 
 export type PurchaseResult =
-  | { status: 'purchased'; purchase: StorePurchase }
-  | { status: 'pending' }
-  | Interruption;
+  { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' } | Interruption;
 
 export type RestoreResult = { status: 'restored'; purchases: StorePurchase[] } | Interruption;
 
