@@ -60,16 +60,24 @@ class NumberField(Field):
     widget = TextInput()
     data: Decimal | None
 
-    def __init__(self, label: str, *, max_decimal_places: int, **options: Any) -> None:
+    def __init__(
+        self,
+        label: str,
+        *,
+        max_decimal_places: int,
+        max_value: Decimal | int | None = None,
+        **options: Any,
+    ) -> None:
         options["render_kw"] = {"inputmode": "decimal", **options.get("render_kw", {})}
         super().__init__(label, **options)
         self._max_decimal_places = max_decimal_places
+        self._max_value = max_value
 
     def process_formdata(self, valuelist: list[Any]) -> None:
         self.data = None
         if valuelist and (text := str(valuelist[0]).strip()):
             try:
-                self.data = parse_decimal_text(text, self._max_decimal_places)
+                self.data = parse_decimal_text(text, self._max_decimal_places, self._max_value)
             except DomainError as error:
                 raise ValueError(error.message) from None
 

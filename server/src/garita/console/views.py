@@ -2,7 +2,7 @@
 
 import hashlib
 import json
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import date, datetime
 from decimal import Decimal
@@ -12,6 +12,7 @@ from uuid import UUID
 from sqladmin import BaseView, ModelView, expose
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.flash import Flash
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
@@ -23,6 +24,7 @@ from garita.core.error_handlers import convert_to_domain_error
 from garita.core.errors import ConflictError, DomainError, NotFoundError
 
 VERSION_FIELD = "record_version"
+SAVED_MESSAGE = "Cambios guardados."
 
 
 class ConsoleSection(BaseView):
@@ -41,6 +43,28 @@ class ConsolePage(ConsoleSection):
     ) -> Response:
         context = {"title": self.name, "subtitle": self.description, **context}
         return await self.templates.TemplateResponse(request, template_name, context, status_code)
+
+    async def handle_form(
+        self,
+        request: Request,
+        form: ConsoleForm,
+        save: Callable[[AsyncSession], Awaitable[object]],
+        template_name: str = "console/form.html",
+        **context: object,
+    ) -> Response:
+        """Show form. On a valid POST, call save in a transaction and reload the page."""
+        if request.method == "POST":
+            form.process(await request.form())
+            try:
+                if form.validate():
+                    async with begin_session(request) as session:
+                        await save(session)
+                    Flash.success(request, SAVED_MESSAGE)
+                    return RedirectResponse(request.url, 303)
+            except (DomainError, SQLAlchemyError) as error:
+                form.add_error(convert_to_domain_error(error))
+        status_code = 400 if form.errors else 200
+        return await self.render_page(request, template_name, status_code, form=form, **context)
 
 
 class ServiceModelView(ConsoleSection, ModelView):
@@ -141,7 +165,7 @@ class ServiceModelView(ConsoleSection, ModelView):
         except DomainError as error:
             Flash.error(request, error.message)
         else:
-            Flash.success(request, "Cambios guardados.")
+            Flash.success(request, SAVED_MESSAGE)
         return RedirectResponse(request.url_for("admin:list", identity=self.identity), 303)
 
     @asynccontextmanager
@@ -159,7 +183,7 @@ class ServiceModelView(ConsoleSection, ModelView):
                 [] if fields else [*domain_error.fields.values()] or [domain_error.message]
             )
             raise ModelValidationError(*form_errors, **fields) from error
-        Flash.success(request, "Cambios guardados.")
+        Flash.success(request, SAVED_MESSAGE)
 
     def _compute_version(self, record: Any) -> str:
         serialized_values = json.dumps(self.get_form_values(record), default=str, sort_keys=True)

@@ -19,11 +19,13 @@ _PATTERNS = [
 ]
 
 
-def parse_decimal_text(text: str, max_decimal_places: int) -> Decimal:
+def parse_decimal_text(
+    text: str, max_decimal_places: int, max_value: Decimal | int | None = None
+) -> Decimal:
     """Read text with a decimal point or comma, and optional digit groups.
 
     max_decimal_places settles "5,000": it is 5000 where three decimals are not allowed, and
-    ambiguous where they are.
+    ambiguous where they are, unless 5000 is over max_value.
     """
     normalized_text = " ".join(text.replace("−", "-").strip().strip("$%").split())
     values = set()
@@ -35,6 +37,8 @@ def parse_decimal_text(text: str, max_decimal_places: int) -> Decimal:
         if len(fraction) <= max_decimal_places:
             digits = re.sub(r"\D", "", match["whole"])
             values.add(Decimal(f"{match['sign']}{digits}.{fraction}"))
+    if len(values) > 1 and max_value is not None and max(values) > max_value:
+        return min(values)
     if len(values) > 1:
         raise InvalidInputError(
             f"text is ambiguous between {min(values)} and {max(values)}, got {text!r}",

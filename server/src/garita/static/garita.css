@@ -6,17 +6,25 @@
 @font-face { font-family: 'JetBrains Mono'; font-weight: 500; font-display: swap; src: url('vendor/fonts/JetBrainsMono_500Medium.ttf'); }
 
 :root {
-  color-scheme: light dark;
+  color-scheme: light;
   --background: #ffffff; --surface-variant: #f4f6f5; --divider: #e6eae8; --outline-variant: #cdd3d0; --outline: #858e89;
   --text-primary: #0f1311; --text-secondary: #3a423e; --text-tertiary: #646d68;
   --primary: #19d97a; --on-primary: #04140b; --positive: #007a45; --negative: #c2410c; --premium: #8a6100;
 }
 @media (prefers-color-scheme: dark) {
-  :root {
+  :root:not([data-theme]) {
+ color-scheme: dark;
     --background: #000000; --surface-variant: #141716; --divider: #1f2422; --outline-variant: #363d39; --outline: #66706a;
     --text-primary: #eef1ef; --text-secondary: #bac2bd; --text-tertiary: #8c9690;
     --positive: #19d97a; --negative: #ff7a45; --premium: #f2c14e;
   }
+}
+/* A page inside the app follows the app's theme instead of the system's. */
+:root[data-theme='dark'] {
+color-scheme: dark;
+    --background: #000000; --surface-variant: #141716; --divider: #1f2422; --outline-variant: #363d39; --outline: #66706a;
+    --text-primary: #eef1ef; --text-secondary: #bac2bd; --text-tertiary: #8c9690;
+    --positive: #19d97a; --negative: #ff7a45; --premium: #f2c14e;
 }
 
 * { box-sizing: border-box; }

@@ -1,4 +1,5 @@
-# PENDING(lead)
+from garita.console.snapshots.fed import FedPage
+from garita.console.snapshots.sentiment import SentimentPage
 from garita.console.views import ConsoleSection
 
-VIEWS: list[type[ConsoleSection]] = []
+VIEWS: list[type[ConsoleSection]] = [FedPage, SentimentPage]

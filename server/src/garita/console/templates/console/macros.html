@@ -6,9 +6,9 @@
   {{ request.url_for("admin:list", identity=view.identity) if view.is_model else request.url_for("admin:view-" ~ view.identity) }}
 {%- endmacro %}
 
-{% macro render_field(field) -%}
+{% macro render_field(field, label=None) -%}
   <div class="field {{ 'field-inline' if field.type == 'BooleanField' }} {{ 'field-invalid' if field.errors }}">
-    {{ field.label }}
+    {{ field.label(label) }}
     {% if field.errors %}{{ field(aria_invalid="true", aria_describedby=field.id ~ "-error") }}{% else %}{{ field() }}{% endif %}
     {% if field.errors %}<p class="field-error" id="{{ field.id }}-error">{{ field.errors | first }}</p>{% endif %}
     {% if field.description %}<p class="field-hint">{{ field.description }}</p>{% endif %}
