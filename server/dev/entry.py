@@ -23,7 +23,7 @@ from garita.worker import run_worker
 def create_fake_services(settings: Settings) -> Services:
     return Services(
         mailer=FakeMailer(settings.upload_directory / "mail"),
-        push_gateway=fake_push_gateway.FakePushGateway(),
+        push_gateway=fake_push_gateway.FakePushGateway(settings.database_url),
         chat_model=FakeChatModel(),
         receipt_verifier=FakeReceiptVerifier(),
     )

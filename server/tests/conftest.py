@@ -5,12 +5,15 @@ import pytest
 from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
-from dev.entry import create_fake_services
+from dev.fake_chat_model import FakeChatModel
 from dev.fake_mailer import FakeMailer
+from dev.fake_push_gateway import FakePushGateway
+from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.settings import DevSettings
 from garita.core.database import Database
 from garita.core.settings import Settings
 from garita.main import create_app
+from garita.services import Services
 from garita.worker import create_worker
 from tests.factories.accounts import create_user
 from tests.helpers.console import sign_in_to_console
@@ -49,11 +52,9 @@ async def shipped_content(settings, migrated_database):
 
 
 @pytest.fixture
-def services(settings):
+def services():
     """The fakes. A test may replace one, also after the app is created."""
-    services = create_fake_services(settings)
-    services.mailer = FakeMailer()
-    return services
+    return Services(FakeMailer(), FakePushGateway(), FakeChatModel(), FakeReceiptVerifier())
 
 
 @pytest.fixture
