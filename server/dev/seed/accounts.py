@@ -14,11 +14,16 @@ LOGINS: dict[str, dict[str, str]] = json.loads(
     (SERVER_DIRECTORY.parent / "dev" / "logins.json").read_text()
 )
 
+DISPLAY_NAMES = {"reader": "Lector de prueba", "premium": "Miembro de prueba"}
+
 
 async def seed_accounts(session: AsyncSession, _settings: Settings) -> None:
     for role, login in LOGINS.items():
         if await find_user_by_email(session, login["email"]) is None:
-            password_hash = await hash_password(login["password"])
-            session.add(
-                User(email=login["email"], password_hash=password_hash, is_editor=role == "editor")
+            user = User(
+                email=login["email"],
+                password_hash=await hash_password(login["password"]),
+                display_name=DISPLAY_NAMES.get(role),
+                is_editor=role == "editor",
             )
+            session.add(user)

@@ -6,7 +6,7 @@ from fastapi import Depends
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
 
 from garita.accounts.api_keys import find_api_key
-from garita.accounts.auth_sessions import find_auth_session
+from garita.accounts.auth_sessions import extend_auth_session, find_auth_session
 from garita.accounts.models import ApiKey, AuthSession, User
 from garita.core.access import register_access_rule
 from garita.core.dependencies import AppSettings, DatabaseSession
@@ -27,6 +27,9 @@ async def require_auth_session(
     auth_session = await find_auth_session(session, settings, credentials.credentials)
     if auth_session is None:
         raise UnauthorizedError("the bearer token is invalid, revoked or expired")
+    await extend_auth_session(session, auth_session)
+    # Returns the connection to the pool, so that the route can rate limit or wait without one.
+    await session.commit()
     return auth_session
 
 
