@@ -11,7 +11,7 @@ from garita.core.errors import ConflictError
 from garita.core.pagination import fetch_page
 
 # The app keeps the whole list and its bodies on the device.
-MAX_BOOKMARK_COUNT = 200
+MAX_BOOKMARK_COUNT = 100
 
 
 async def list_bookmarked_articles(
