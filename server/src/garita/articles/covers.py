@@ -1,8 +1,6 @@
 """Cover images: verified, re-encoded in two sizes and stored under the hash of the upload."""
 
 import hashlib
-from collections.abc import Iterator
-from datetime import datetime
 from enum import StrEnum
 from io import BytesIO
 from pathlib import Path
@@ -65,15 +63,6 @@ class CoverStore:
             resized_image.save(temporary_path, "JPEG", quality=JPEG_QUALITY, progressive=True)
             temporary_path.replace(self.get_path(cover_id, size))
         return cover_id
-
-    def iterate_cover_ids(self, saved_before: datetime) -> Iterator[str]:
-        for path in self._directory.glob(f"*-{CoverSize.FULL}.jpg"):
-            if path.stat().st_mtime < saved_before.timestamp():
-                yield path.name[:COVER_ID_LENGTH]
-
-    def delete_cover(self, cover_id: str) -> None:
-        for size in CoverSize:
-            self.get_path(cover_id, size).unlink(missing_ok=True)
 
 
 def _decode_image(content: bytes) -> Image.Image:

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from slugify import slugify
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, selectinload
 
@@ -16,11 +16,14 @@ from garita.articles.content import ArticleContent, clean_content, find_content_
 from garita.articles.models import Article, ArticleKind, ArticleLevel, ArticleStatus
 from garita.articles.search import create_search_condition, disable_generic_plans
 from garita.articles.service import ARTICLES_TOPIC, ArticleNotFoundError
+from garita.articles.updates import ArticlesUpdate
 from garita.core.clock import get_current_time
 from garita.core.errors import ConflictError, InvalidInputError
 from garita.core.pagination import fetch_page
 from garita.core.response_cache import invalidate_responses
+from garita.core.update_stream import publish_update
 
+UNSAVED_VERSION = 0
 MAX_SLUG_TITLE_LENGTH = 80
 PUBLISH_BATCH_SIZE = 100
 BRIEFING_KINDS = {ArticleKind.PREMARKET, ArticleKind.CLOSE}
@@ -56,32 +59,14 @@ async def list_articles(
     )
 
 
-async def get_article(session: AsyncSession, article_id: UUID, *, lock: bool = False) -> Article:
-    article = await session.get(
-        Article,
-        article_id,
-        options=[selectinload(Article.levels)],
-        with_for_update=lock,
-        populate_existing=True,
-    )
+async def get_article(session: AsyncSession, article_id: UUID) -> Article:
+    article = await session.get(Article, article_id, options=[selectinload(Article.levels)])
     if article is None:
         raise ArticleNotFoundError(f"no article has id {article_id}")
     return article
 
 
-async def create_article(
-    session: AsyncSession,
-    content: ArticleContent,
-    *,
-    status: ArticleStatus,
-    scheduled_at: datetime | None = None,
-) -> Article:
-    article = Article(id=uuid4(), version=0)
-    await _save_article(session, article, content, status, scheduled_at)
-    return article
-
-
-async def update_article(
+async def save_article(
     session: AsyncSession,
     article_id: UUID,
     content: ArticleContent,
@@ -90,18 +75,32 @@ async def update_article(
     status: ArticleStatus,
     scheduled_at: datetime | None = None,
 ) -> Article:
-    """Replace the article, unless it was saved again after expected_version was read."""
-    article = await get_article(session, article_id, lock=True)
-    if article.version != expected_version:
-        raise StaleArticleError(
-            f"article {article_id} is at version {article.version}, expected {expected_version}"
-        )
-    await _save_article(session, article, content, status, scheduled_at)
+    """Replace the article that is at expected_version, or create it for UNSAVED_VERSION.
+
+    The caller chooses article_id, so a form that is sent twice creates one article.
+    """
+    article = await _lock_article(session, article_id, expected_version)
+    content = clean_content(content)
+    _validate_article(content, status, scheduled_at)
+    was_published = article.status is ArticleStatus.PUBLISHED
+
+    _assign_content(article, content)
+    article.version += 1
+    if status is not ArticleStatus.PUBLISHED:
+        article.status = status
+        article.published_at = scheduled_at if status is ArticleStatus.SCHEDULED else None
+    elif not was_published:
+        await _publish_article(session, article)
+    session.add(article)
+    await session.flush()
+
+    if was_published or status is ArticleStatus.PUBLISHED:
+        await invalidate_responses(session, ARTICLES_TOPIC)
     return article
 
 
 async def delete_article(session: AsyncSession, article_id: UUID) -> None:
-    await session.delete(await get_article(session, article_id, lock=True))
+    await session.execute(delete(Article).where(Article.id == article_id))
     await invalidate_responses(session, ARTICLES_TOPIC)
 
 
@@ -121,29 +120,20 @@ async def publish_due_articles(session: AsyncSession) -> None:
         await invalidate_responses(session, ARTICLES_TOPIC)
 
 
-async def _save_article(
-    session: AsyncSession,
-    article: Article,
-    content: ArticleContent,
-    status: ArticleStatus,
-    scheduled_at: datetime | None,
-) -> None:
-    content = clean_content(content)
-    _validate_article(content, status, scheduled_at)
-    was_published = article.status is ArticleStatus.PUBLISHED
-
-    _assign_content(article, content)
-    article.version += 1
-    if status is not ArticleStatus.PUBLISHED:
-        article.status = status
-        article.published_at = scheduled_at if status is ArticleStatus.SCHEDULED else None
-    elif not was_published:
-        await _publish_article(session, article)
-    session.add(article)
-    await session.flush()
-
-    if was_published or status is ArticleStatus.PUBLISHED:
-        await invalidate_responses(session, ARTICLES_TOPIC)
+async def _lock_article(session: AsyncSession, article_id: UUID, expected_version: int) -> Article:
+    article = await session.get(
+        Article,
+        article_id,
+        options=[selectinload(Article.levels)],
+        with_for_update=True,
+        populate_existing=True,
+    )
+    article = article or Article(id=article_id, version=UNSAVED_VERSION)
+    if article.version != expected_version:
+        raise StaleArticleError(
+            f"article {article_id} is at version {article.version}, expected {expected_version}"
+        )
+    return article
 
 
 def _validate_article(
@@ -178,6 +168,7 @@ def _assign_content(article: Article, content: ArticleContent) -> None:
 async def _publish_article(session: AsyncSession, article: Article) -> None:
     article.status = ArticleStatus.PUBLISHED
     article.published_at = get_current_time()
+    await publish_update(session, ArticlesUpdate(article_id=article.id, category=article.category))
     if article.first_published_at is not None:
         return
     article.first_published_at = article.published_at

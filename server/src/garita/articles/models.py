@@ -86,7 +86,7 @@ class Article(Base):
     author_role: Mapped[str]
     is_premium: Mapped[bool]
     symbols: Mapped[list[str]]
-    cover_id: Mapped[str | None] = mapped_column(index=True)
+    cover_id: Mapped[str | None]
     reading_minutes: Mapped[int]
     status: Mapped[ArticleStatus]
     # For a scheduled article, the instant at which the worker publishes it.
