@@ -45,7 +45,7 @@ class LevelForm(Form):
 class ArticleForm(ConsoleForm):
     """Parses what the editor typed. The rules on it are in garita.articles.content."""
 
-    article_id = HiddenField(validators=[UUID()], default=uuid4)
+    article_id = HiddenField(validators=[UUID()], default=lambda: str(uuid4()))
     version = IntegerField(widget=HiddenInput(), default=UNSAVED_VERSION)
     # The value of the button that was pressed.
     status = SelectField(choices=list(STATUS_LABELS.items()), coerce=ArticleStatus)
