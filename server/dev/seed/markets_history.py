@@ -23,7 +23,9 @@ from garita.markets.timeframes import (
 )
 
 HISTORY_DURATION = timedelta(weeks=104)
-CANDLES_PER_TIMEFRAME = 100
+# A phone shows about 50 candles. The instruments with a trend get enough to scroll through.
+CANDLES_PER_TIMEFRAME = 50
+FEATURED_CANDLES_PER_TIMEFRAME = 240
 RELEASE_TIMEFRAME = Timeframe.M5
 RELEASE_VOLATILITY_FACTOR = 2.5
 SATURDAY = 5
@@ -66,16 +68,22 @@ def _list_periods(
     instrument: Instrument, current_time: datetime, release_times: list[datetime]
 ) -> Iterator[tuple[Timeframe, datetime]]:
     timeframes = list(Timeframe)
+    candle_count = (
+        FEATURED_CANDLES_PER_TIMEFRAME if instrument.symbol in TRENDS else CANDLES_PER_TIMEFRAME
+    )
+    # The simulated feed also runs on weekends, so the current week is never closed.
     current_week_start = get_candle_start(current_time, Timeframe.W1)
     end_time = get_candle_start(current_time, Timeframe.M1) + DURATIONS[Timeframe.M1]
     period_count = 0
     while end_time > current_time - HISTORY_DURATION:
-        allowed_timeframes = timeframes[: period_count // CANDLES_PER_TIMEFRAME + 1]
+        allowed_timeframes = timeframes[: period_count // candle_count + 1]
         timeframe, start_time = _fit_period(end_time, allowed_timeframes, release_times)
-        # The simulated feed also runs on weekends, so the current week is never closed.
-        is_closed = start_time < current_week_start and _is_closed(instrument, start_time)
-        if not is_closed or _overlaps_release(start_time, end_time, release_times):
-            period_count += 1
+        if start_time < current_week_start and _is_closed(instrument, start_time):
+            timeframe, start_time = _fit_period(end_time, timeframes[:-1], release_times)
+            if _overlaps_release(start_time, end_time, release_times):
+                yield timeframe, start_time
+        else:
+            period_count += timeframe is allowed_timeframes[-1]
             yield timeframe, start_time
         end_time = start_time
 

@@ -55,6 +55,7 @@ def read_start_times(content, **options):
         pytest.param(MT5_TEXT.replace("\r\n", "\r\n\t\t\t\r\n\r\n"), id="blank rows"),
         pytest.param(MT5_TEXT.replace("\t2", "\t2,"), id="thousands commas"),
         pytest.param(SEMICOLON_TEXT.replace(";2", ";2."), id="thousands points"),
+        pytest.param(MT5_TEXT.replace("2100.50", "2.1005E+03"), id="exponent"),
         pytest.param(MT5_TEXT.replace("2024.03.12", "2024-3-12"), id="dashes in dates"),
         pytest.param(
             MT5_TEXT.replace("15:00:00", "3:00 p. m.").replace("16:00:00", "4:00:00 PM"),
@@ -139,7 +140,7 @@ def test_invalid_file_is_rejected_with_its_cause(content, expected_detail):
         read_history(content)
 
 
-@settings(derandomize=True, max_examples=200)
+@settings(max_examples=200)
 @given(
     st.integers(0, len(MT5_TEXT)), st.integers(0, 12), st.text('0123456789.,:;-\t\n"e ', max_size=8)
 )

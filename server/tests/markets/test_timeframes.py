@@ -44,7 +44,7 @@ def test_trading_day_follows_the_clock_change(instant, expected_hours):
     assert get_candle_end(start_time, Timeframe.D1) - start_time == timedelta(hours=expected_hours)
 
 
-@settings(derandomize=True, max_examples=300)
+@settings(max_examples=300)
 @given(instants_near_clock_changes, st.sampled_from(Timeframe))
 def test_candles_cover_every_instant_without_overlap(instant, timeframe):
     start_time = get_candle_start(instant, timeframe)
@@ -54,7 +54,7 @@ def test_candles_cover_every_instant_without_overlap(instant, timeframe):
     assert get_candle_start(end_time, timeframe) == end_time
 
 
-@settings(derandomize=True, max_examples=300)
+@settings(max_examples=300)
 @given(instants_near_clock_changes, st.sampled_from(list(itertools.pairwise(Timeframe))))
 def test_candle_lies_within_one_candle_of_the_next_timeframe(instant, timeframes):
     lower, higher = timeframes

@@ -16,7 +16,7 @@ from garita.core.clock import get_current_time
 from garita.core.response_cache import invalidate_responses
 from garita.core.update_stream import publish_update
 from garita.markets.bars import find_price_violation, find_time_violation
-from garita.markets.candle_writes import CandleRow, merge_candle_rows
+from garita.markets.candle_merge import CandleRow, merge_candle_rows
 from garita.markets.instruments import INSTRUMENTS, get_instrument
 from garita.markets.models import Candle, Quote
 from garita.markets.price_change import calculate_change_pct

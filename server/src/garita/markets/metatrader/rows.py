@@ -27,9 +27,9 @@ TIME_PATTERN = re.compile(
     r"(?:[ T]+(?P<hour>\d\d?):(?P<minute>\d\d)(?::00)?"
     r"(?:\s*(?P<meridiem>[AaPp])\.?\s?[Mm]\.?)?)?"
 )
-PRICE_PATTERN = re.compile(r"-?\d+(?:[.,]\d+)?")
+PRICE_PATTERN = re.compile(r"-?\d{1,20}(?:[.,]\d{1,20})?(?:[Ee][-+]?\d\d?)?")
 GROUPED_PRICE_PATTERN = re.compile(
-    r"[1-9]\d{0,2}(?P<group>[.,\s])\d{3}(?:(?P=group)\d{3})*(?:(?!(?P=group))[.,]\d+)?"
+    r"[1-9]\d{0,2}(?P<group>[.,\s])\d{3}(?:(?P=group)\d{3})?(?:(?!(?P=group))[.,]\d{1,20})?"
 )
 AMBIGUOUS_PRICE_PATTERN = re.compile(r"[1-9]\d{0,2},\d{3}")
 ASSET_CLASSES_PRICED_IN_THOUSANDS = {AssetClass.METAL, AssetClass.CRYPTO}
@@ -135,7 +135,7 @@ def _parse_time(text: str, line_number: int) -> datetime:
 
 
 def _create_time_error(text: str, line_number: int) -> FileFormatError:
-    excerpt = text[:MAX_QUOTED_LENGTH]
+    excerpt = text.strip()[:MAX_QUOTED_LENGTH]
     return FileFormatError(
         f"invalid date or time {excerpt!r}; write the year first, as in '2024.03.12 15:00'",
         f"no se entiende la fecha «{excerpt}». Escribe primero el año, como en 2024.03.12 15:00.",
@@ -160,7 +160,7 @@ def _parse_price(text: str, instrument: Instrument, line_number: int) -> Decimal
         return Decimal(text.replace(",", "."))
     if match := GROUPED_PRICE_PATTERN.fullmatch(text):
         return Decimal(text.replace(match["group"], "").replace(",", "."))
-    excerpt = text[:MAX_QUOTED_LENGTH]
+    excerpt = text.strip()[:MAX_QUOTED_LENGTH]
     raise FileFormatError(
         f"price {excerpt!r} is not a number",
         f"el precio «{excerpt}» no es un número." if text else "falta un precio.",
