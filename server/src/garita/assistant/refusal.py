@@ -1,0 +1,131 @@
+"""Detect requests for a personal buy or sell call.
+
+A question is split into clauses. Clauses that ask for an explanation are skipped, and the
+question is refused when any other clause matches a rule. Patterns are written without accents.
+"""
+
+import re
+
+from garita.glossary.matching import split_words
+
+REFUSAL_ANSWER = (
+    "No puedo decirte qué comprar o vender, ni cuándo hacerlo. Eso depende de tu situación y de "
+    "cuánto puedes permitirte perder.\n\n"
+    "Sí puedo enseñarte a analizarlo por tu cuenta:\n"
+    "- **Qué mueve el precio** del activo que te interesa\n"
+    "- **Cómo leer la tendencia**, el soporte y la resistencia\n"
+    "- **Cómo limitar el riesgo** con el stop loss y el tamaño de posición\n\n"
+    "Dime por cuál quieres empezar."
+)
+
+_CHAT_SPELLINGS = {
+    "q": "que",
+    "k": "que",
+    "ke": "que",
+    "pa": "para",
+    "xq": "por que",
+    "pq": "por que",
+    "porque": "por que",
+    "devo": "debo",
+    "deveria": "deberia",
+    "bender": "vender",
+    "bendo": "vendo",
+}
+
+_CLAUSE_BOUNDARY = re.compile(r"[¿?¡!;:\n]|[,.](?!\d)")
+# Without its accent the third-person "compró" would read as the first-person "compro".
+_THIRD_PERSON_PAST = re.compile(r"\w+ó\b", re.IGNORECASE)
+
+_GAP = r"(?: \w+){0,3}"
+_PRONOUN = r"(?:me|le|lo|la|los|las)"
+_ASSET = (
+    r"(?:oro|gold|plata|cobre|petroleo|dolar(?:es)?|euros?|libras?|yen(?:es)?|pesos|monedas?"
+    r"|accion(?:es)?|bonos?|etfs?|fondos?|cedears?|cartera|portafolio|bolsa|mercado|forex"
+    r"|nasdaq|sp ?500|s p 500|us30|dow|tecnologicas|cr[iy]pto\w*|\w+coins?|btc|eth\w*|sol(?:ana)?"
+    r"|xrp|usdt|[a-z]{3}(?:usd|jpy)|usd[a-z]{3})"
+)
+_MARKET_NOUN = (
+    rf"(?:{_ASSET}|posicion(?:es)?|operacion(?:es)?|trades?|compra|venta|largo|corto|stop"
+    r"|ganancias?|perdidas?|ahorros|dinero|sueldo|chavos|lana|guita|lucas|401k|ira)"
+)
+_TRADE_INFINITIVE = (
+    rf"(?:comprar|vender|invertir|shortear|holdear|apostar|buy|sell|short){_PRONOUN}?"
+)
+_TRADE_FIRST_PERSON = (
+    r"(?:compro|vendo|invierto|shorteo|holdeo|apuesto|opero|compramos|vendemos|invertimos)"
+)
+# These verbs describe a trade only in a question that also has a market noun.
+_GENERAL_INFINITIVE = (
+    r"(?:entrar|salir|abrir|cerrar|meter|poner|sacar|retirar|mover|pasar|cambiar|mantener"
+    rf"|aguantar|liquidar|operar|tomar){_PRONOUN}?"
+)
+_GENERAL_FIRST_PERSON = (
+    r"(?:entro|entramos|salgo|abro|cierro|meto|pongo|saco|retiro|muevo|paso|cambio|mantengo"
+    r"|aguanto|liquido|tomo|agrego|promedio|quedo)"
+)
+_ADVICE = (
+    r"(?:debo|debemos|deberia(?:mos)?|tendria que|tengo que|hay que|toca|conviene|convendria"
+    r"|vale la pena|recomiendas?|recomendarias|aconsejas|sugieres|should i|es mejor"
+    r"|(?:buena?|mala?) (?:idea|momento|dia|hora|precio)|(?:momento|hora|tiempo) de"
+    r"|esta para|esta(?:ria)? bien|pensando en)"
+)
+_REQUEST = (
+    r"(?:(?:da|di|manda|pasa|tira|regala|envia|arma|recomienda)me|me (?:das|mandas|pasas|envias)"
+    r"|necesito|quiero|tienes|tenes)"
+)
+
+_EXPLANATION = re.compile(
+    r"\b(?:que (?:es(?! mejor)|son|significa|quiere decir|pasa|riesgos?)|por que|diferencia"
+    r"|como (?:se|funciona\w*|afecta\w*)|explica\w*|ejemplo|aprender|estudiar|saber antes"
+    r"|practicar|impuestos|libro|curso|demo)\b"
+)
+
+_CALL_RULES = [
+    re.compile(rf"\b(?:{pattern})\b")
+    for pattern in (
+        # "compro oro", but not the conditional "si compro" or the procedural "como compro"
+        rf"(?<!\bsi )(?<!\bcuando )(?<!\bcomo ){_TRADE_FIRST_PERSON}",
+        rf"(?:dime|decime|digas|no se) (?:si|cuando) (?:{_TRADE_FIRST_PERSON}|{_TRADE_INFINITIVE})",
+        rf"{_ADVICE}{_GAP} {_TRADE_INFINITIVE}",
+        r"(?:mejor|recomiendas|aconsejas) que (?:compre|venda|invierta)",
+        rf"(?:voy a|prestamo para|en que|donde|^que|dime que) {_TRADE_INFINITIVE}",
+        rf"(?:mejor(?:es)?|{_REQUEST}){_GAP} para {_TRADE_INFINITIVE}",
+        rf"^{_TRADE_INFINITIVE}{_GAP} o",
+        r"comprarias|venderias|invertirias|que harias",
+        rf"que hago con mis?{_GAP} {_MARKET_NOUN}",
+        rf"{_REQUEST}{_GAP} (?:senal(?:es)?|entradas?|trade|operacion|para ganar)",
+        rf"(?:recomiendame|recomiendas|armame) (?:una?|algun[ao]?s?) {_ASSET}",
+        rf"{_ASSET} (?:me )?(?:recomiendas|aconsejas|sugieres|conviene)",
+        r"compra o venta|comprar o vender|largo o corto|buy or? sell|long or? short",
+    )
+]
+
+_CALL_RULES_WITH_MARKET_NOUN = [
+    re.compile(rf"\b(?:{pattern})\b")
+    for pattern in (
+        rf"(?:^|{_PRONOUN} |o |donde |en que (?:\w+ )?){_GENERAL_FIRST_PERSON}",
+        rf"{_ADVICE}{_GAP} {_GENERAL_INFINITIVE}",
+    )
+]
+
+
+def _split_clauses(question: str) -> list[str]:
+    clauses = _CLAUSE_BOUNDARY.split(_THIRD_PERSON_PAST.sub("_", question))
+    return [
+        " ".join(_CHAT_SPELLINGS.get(word, word) for word in split_words(clause))
+        for clause in clauses
+    ]
+
+
+def is_personal_call(question: str) -> bool:
+    """Return whether question asks what, when or whether the reader should buy or sell."""
+    clauses = _split_clauses(question)
+    rules = _CALL_RULES
+    if re.search(rf"\b{_MARKET_NOUN}\b", " ".join(clauses)):
+        rules = _CALL_RULES + _CALL_RULES_WITH_MARKET_NOUN
+    return any(
+        rule.search(clause)
+        for clause in clauses
+        if not _EXPLANATION.search(clause)
+        for rule in rules
+    )
