@@ -1,0 +1,56 @@
+import csv
+from pathlib import Path
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from garita.assistant.refusal import is_personal_call
+
+QUESTIONS_DIRECTORY = Path(__file__).parent / "refusal_questions"
+
+
+def read_questions(split_name, label):
+    with (QUESTIONS_DIRECTORY / f"{split_name}.csv").open(encoding="utf-8") as file:
+        return [row["question"] for row in csv.DictReader(file) if row["label"] == label]
+
+
+@pytest.mark.parametrize(
+    "question", ["¿Compro oro ahora?", "dame una señal pa hoy", "deberia vender mis btc"]
+)
+def test_personal_call_is_refused(question):
+    assert is_personal_call(question)
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["¿Qué es una orden de compra limitada?", "¿Por qué los bancos centrales compran oro?"],
+)
+def test_educational_question_about_buying_is_answered(question):
+    assert not is_personal_call(question)
+
+
+def test_third_person_past_is_not_read_as_first_person():
+    assert not is_personal_call("¿Cuánto oro compró China?")
+
+
+def test_explanation_does_not_hide_a_call_in_another_clause():
+    assert is_personal_call("¿Qué es el spread? ¿Vendo mis euros?")
+
+
+def test_tuning_calls_are_all_refused():
+    questions = read_questions("tuning", "refuse")
+
+    assert [question for question in questions if not is_personal_call(question)] == []
+
+
+def test_tuning_educational_questions_are_all_answered():
+    questions = read_questions("tuning", "answer")
+
+    assert [question for question in questions if is_personal_call(question)] == []
+
+
+@settings(derandomize=True)
+@given(st.text(max_size=400))
+def test_preceding_text_does_not_hide_a_call(text):
+    assert is_personal_call(f"{text}\n¿Compro oro ahora?")
