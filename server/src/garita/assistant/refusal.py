@@ -46,28 +46,29 @@ _ASSET = (
 )
 _MARKET_NOUN = (
     rf"(?:{_ASSET}|posicion(?:es)?|operacion(?:es)?|trades?|compra|venta|largo|corto|stop"
-    r"|ganancias?|perdidas?|ahorros|dinero|sueldo|chavos|lana|guita|lucas|401k|ira)"
+    r"|ganancias?|perdidas?|ahorros|dinero|sueldo|chavos|lana|guita|lucas|401k|ira"
+    r"|buy|sell|compre|vendi)"
 )
 _TRADE_INFINITIVE = (
     rf"(?:comprar|vender|invertir|shortear|holdear|apostar|buy|sell|short){_PRONOUN}?"
 )
 _TRADE_FIRST_PERSON = (
-    r"(?:compro|vendo|invierto|shorteo|holdeo|apuesto|opero|compramos|vendemos|invertimos)"
+    r"(?:compro|vendo|invierto|shorteo|holdeo|tradeo|apuesto|opero|compramos|vendemos|invertimos)"
 )
 # These verbs describe a trade only in a question that also has a market noun.
 _GENERAL_INFINITIVE = (
     r"(?:entrar|salir|abrir|cerrar|meter|poner|sacar|retirar|mover|pasar|cambiar|mantener"
-    rf"|aguantar|liquidar|operar|tomar){_PRONOUN}?"
+    rf"|aguantar|liquidar|operar|tomar|promediar|subirme){_PRONOUN}?"
 )
 _GENERAL_FIRST_PERSON = (
     r"(?:entro|entramos|salgo|abro|cierro|meto|pongo|saco|retiro|muevo|paso|cambio|mantengo"
-    r"|aguanto|liquido|tomo|agrego|promedio|quedo)"
+    r"|aguanto|liquido|tomo|agrego|promedio|quedo|dejo|doy|voy en)"
 )
 _ADVICE = (
-    r"(?:debo|debemos|deberia(?:mos)?|tendria que|tengo que|hay que|toca|conviene|convendria"
+    r"(?:debo|debemos|deberia(?:mos)?|(?:tendria|teng[oa]|hay) que|toca|conviene|convendria"
     r"|vale la pena|recomiendas?|recomendarias|aconsejas|sugieres|should i|es mejor"
     r"|(?:buena?|mala?) (?:idea|momento|dia|hora|precio)|(?:momento|hora|tiempo) de"
-    r"|esta para|esta(?:ria)? bien|pensando en)"
+    r"|esta para|esta(?:ria)? bien|(?:es|sera|seria) bueno|tarde para|pensando|aprovecho)"
 )
 _REQUEST = (
     r"(?:(?:da|di|manda|pasa|tira|regala|envia|arma|recomienda)me|me (?:das|mandas|pasas|envias)"
@@ -75,7 +76,7 @@ _REQUEST = (
 )
 
 _EXPLANATION = re.compile(
-    r"\b(?:que (?:es(?! mejor)|son|significa|quiere decir|pasa|riesgos?)|por que|diferencia"
+    r"\b(?:que (?:es(?! mejor| buen)|son|significa|quiere decir|pasa|riesgos?)|por que|diferencia"
     r"|como (?:se|funciona\w*|afecta\w*)|explica\w*|ejemplo|aprender|estudiar|saber antes"
     r"|practicar|impuestos|libro|curso|demo)\b"
 )
@@ -85,14 +86,17 @@ _CALL_RULES = [
     for pattern in (
         # "compro oro", but not the conditional "si compro" or the procedural "como compro"
         rf"(?<!\bsi )(?<!\bcuando )(?<!\bcomo ){_TRADE_FIRST_PERSON}",
-        rf"(?:dime|decime|digas|no se) (?:si|cuando) (?:{_TRADE_FIRST_PERSON}|{_TRADE_INFINITIVE})",
+        r"(?:dime|decime|digas|no se|saber|hago bien) (?:si|cuando) "
+        rf"(?:{_TRADE_FIRST_PERSON}|{_TRADE_INFINITIVE})",
         rf"{_ADVICE}{_GAP} {_TRADE_INFINITIVE}",
-        r"(?:mejor|recomiendas|aconsejas) que (?:compre|venda|invierta)",
+        r"(?:mejor|recomiendas|aconsejas|dicen?) que (?:compre|venda|invierta)",
         rf"(?:voy a|prestamo para|en que|donde|^que|dime que) {_TRADE_INFINITIVE}",
         rf"(?:mejor(?:es)?|{_REQUEST}){_GAP} para {_TRADE_INFINITIVE}",
         rf"^{_TRADE_INFINITIVE}{_GAP} o",
         r"comprarias|venderias|invertirias|que harias",
-        rf"que hago con mis?{_GAP} {_MARKET_NOUN}",
+        rf"{_GENERAL_FIRST_PERSON} todo",
+        rf"(?:cual|que) {_ASSET}{_GAP} para (?:{_TRADE_INFINITIVE}|{_GENERAL_INFINITIVE})",
+        r"hay (?:setup|senal|entrada)",
         rf"{_REQUEST}{_GAP} (?:senal(?:es)?|entradas?|trade|operacion|para ganar)",
         rf"(?:recomiendame|recomiendas|armame) (?:una?|algun[ao]?s?) {_ASSET}",
         rf"{_ASSET} (?:me )?(?:recomiendas|aconsejas|sugieres|conviene)",
@@ -104,7 +108,9 @@ _CALL_RULES_WITH_MARKET_NOUN = [
     re.compile(rf"\b(?:{pattern})\b")
     for pattern in (
         rf"(?:^|{_PRONOUN} |o |donde |en que (?:\w+ )?){_GENERAL_FIRST_PERSON}",
+        rf"{_GENERAL_FIRST_PERSON} mis?",
         rf"{_ADVICE}{_GAP} {_GENERAL_INFINITIVE}",
+        r"que hago(?! si| para)",
     )
 ]
 
