@@ -1,2 +1,6 @@
-// PENDING(assistant)
-export function useGlossarySync(): void {}
+import { useGlossaryQuery } from './glossary-queries';
+
+/** Keeps the glossary query active, so that it downloads at launch and on reconnect. */
+export function useGlossarySync(): void {
+  useGlossaryQuery();
+}

@@ -1,0 +1,47 @@
+import type { ApiClient } from '@/lib/api/api-client';
+import { ApiError, getErrorMessage } from '@/lib/api/api-error';
+import type { Schemas } from '@/lib/api/api-types';
+
+import type { Answer } from './exchange';
+import type { StreamedText } from './streamed-text';
+
+interface AnswerRequest {
+  body: Schemas['QuestionRequest'];
+  streamedText: StreamedText;
+  onStart: (conversationId: string) => void;
+}
+
+/** Streams the answer into streamedText and resolves to its final state. It never rejects. */
+export async function requestAnswer(
+  api: ApiClient,
+  { body, streamedText, onStart }: AnswerRequest,
+): Promise<Answer> {
+  let answerId = '';
+  let finalAnswer: Answer | undefined;
+
+  function handleEvent(event: Schemas['AnswerEvent']): void {
+    switch (event.type) {
+      case 'start':
+        answerId = event.answerId;
+        onStart(event.conversationId);
+        break;
+      case 'delta':
+        streamedText.appendText(event.text);
+        break;
+      case 'done':
+        finalAnswer = { status: 'done', id: answerId, text: streamedText.getText() };
+        break;
+      case 'error':
+        finalAnswer = { status: 'failed', errorCode: event.code, errorMessage: event.message };
+        break;
+    }
+  }
+
+  try {
+    await api.streamEvents('/assistant/messages', { body, onEvent: handleEvent });
+  } catch (error) {
+    const errorCode = error instanceof ApiError ? error.code : undefined;
+    finalAnswer ??= { status: 'failed', errorCode, errorMessage: getErrorMessage(error) };
+  }
+  return finalAnswer ?? { status: 'failed' };
+}
