@@ -34,15 +34,15 @@ class AcceptedQuestion:
 
 
 async def accept_question(
-    session: AsyncSession, user_id: UUID, request: QuestionRequest
+    session: AsyncSession, user: User, request: QuestionRequest
 ) -> AcceptedQuestion:
     # One user's requests run one after another, so a duplicate finds the question it repeats.
-    await session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    await session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
     question = await session.get(Message, request.client_message_id)
     if question is None:
-        question = await _add_exchange(session, user_id, request)
+        question = await _add_exchange(session, user.id, request)
 
-    conversation = await get_conversation(session, user_id, question.conversation_id)
+    conversation = await get_conversation(session, user.id, question.conversation_id)
     if question.role != MessageRole.USER or question.text != request.text:
         raise ConflictError(
             f"clientMessageId {question.id} belongs to a different message",
@@ -53,7 +53,7 @@ async def accept_question(
         return AcceptedQuestion(question.id, answer, prompt=None)
 
     _check_can_start(answer)
-    answer.usage_date = answer.usage_date or await charge_question(session, user_id)
+    answer.usage_date = answer.usage_date or await charge_question(session, user)
     if is_personal_call(question.text):
         answer.status, answer.text, answer.is_refusal = MessageStatus.DONE, REFUSAL_ANSWER, True
         return AcceptedQuestion(question.id, answer, prompt=None)

@@ -19,7 +19,7 @@ from garita.core.clock import get_current_time
 from garita.core.errors import NotFoundError
 
 
-async def report_answer(
+async def save_report(
     session: AsyncSession, user_id: UUID, message_id: UUID, reason: AnswerReportReason
 ) -> None:
     """Store a report. Reporting the same answer again changes only the reason."""

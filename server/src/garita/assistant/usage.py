@@ -8,9 +8,10 @@ from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from garita.accounts.models import User
 from garita.assistant.models import AssistantUsage
 from garita.assistant.schemas import QuestionQuota
-from garita.billing.service import has_premium_access
+from garita.billing.entitlements import has_premium_access
 from garita.core.clock import PUERTO_RICO_TIME_ZONE, get_current_time
 from garita.core.errors import RateLimitError
 
@@ -24,12 +25,12 @@ def get_day_start() -> datetime:
     return datetime.combine(today, time.min, PUERTO_RICO_TIME_ZONE)
 
 
-async def get_quota(session: AsyncSession, user_id: UUID, *, is_available: bool) -> QuestionQuota:
+async def get_quota(session: AsyncSession, user: User, *, is_available: bool) -> QuestionQuota:
     day_start = get_day_start()
-    is_premium = await has_premium_access(session, user_id)
+    is_premium = await has_premium_access(session, user)
     limit = _get_daily_limit(is_premium=is_premium)
     stored_count = await session.scalar(
-        select(AssistantUsage.count).filter_by(user_id=user_id, date=day_start.date())
+        select(AssistantUsage.count).filter_by(user_id=user.id, date=day_start.date())
     )
     count = stored_count or 0
     return QuestionQuota(
@@ -42,14 +43,14 @@ async def get_quota(session: AsyncSession, user_id: UUID, *, is_available: bool)
     )
 
 
-async def charge_question(session: AsyncSession, user_id: UUID) -> date:
+async def charge_question(session: AsyncSession, user: User) -> date:
     """Count one question and return its usage date, or raise RateLimitError past the limit."""
     day_start = get_day_start()
-    is_premium = await has_premium_access(session, user_id)
+    is_premium = await has_premium_access(session, user)
     limit = _get_daily_limit(is_premium=is_premium)
     usage_date = await session.scalar(
         insert(AssistantUsage)
-        .values(user_id=user_id, date=day_start.date(), count=1)
+        .values(user_id=user.id, date=day_start.date(), count=1)
         .on_conflict_do_update(
             index_elements=[AssistantUsage.user_id, AssistantUsage.date],
             set_={"count": AssistantUsage.count + 1},
