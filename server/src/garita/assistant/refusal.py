@@ -49,30 +49,38 @@ _MARKET_NOUN = (
     r"|ganancias?|perdidas?|ahorros|dinero|sueldo|chavos|lana|guita|lucas|401k|ira"
     r"|buy|sell|compre|vendi)"
 )
+
+# Trade verbs describe a trade by themselves. General verbs do so only beside a market noun.
 _TRADE_INFINITIVE = (
-    rf"(?:comprar|vender|invertir|shortear|holdear|apostar|buy|sell|short){_PRONOUN}?"
+    r"(?:comprar|vender|invertir|shortear|holdear|tradear|apostar|buy|sell|short|entrar|salir"
+    rf"|meter|aguantar|liquidar|promediar){_PRONOUN}?"
+)
+_GENERAL_INFINITIVE = (
+    r"(?:abrir|cerrar|poner|sacar|retirar|mover|pasar|cambiar|mantener|operar|tomar|subirme"
+    rf"|montarme|refugiarme|lanzarme|agarrar|doblar){_PRONOUN}?"
 )
 _TRADE_FIRST_PERSON = (
-    r"(?:compro|vendo|invierto|shorteo|holdeo|tradeo|apuesto|opero|compramos|vendemos|invertimos)"
-)
-# These verbs describe a trade only in a question that also has a market noun.
-_GENERAL_INFINITIVE = (
-    r"(?:entrar|salir|abrir|cerrar|meter|poner|sacar|retirar|mover|pasar|cambiar|mantener"
-    rf"|aguantar|liquidar|operar|tomar|promediar|subirme){_PRONOUN}?"
+    r"(?:compro|vendo|invierto|shorteo|holdeo|tradeo|apuesto|opero|salgo|meto|aguanto"
+    r"|compramos|vendemos|invertimos|entramos)"
 )
 _GENERAL_FIRST_PERSON = (
-    r"(?:entro|entramos|salgo|abro|cierro|meto|pongo|saco|retiro|muevo|paso|cambio|mantengo"
-    r"|aguanto|liquido|tomo|agrego|promedio|quedo|dejo|doy|voy en)"
+    r"(?:entro|abro|cierro|pongo|saco|retiro|muevo|paso|cambio|mantengo|liquido|tomo|agrego"
+    r"|promedio|quedo|dejo|doy|voy en|voy all in|subo|monto|refugio|lanzo|agarro|doblo)"
+)
+# "si compro", "como vendo" and "siempre vendo" set up a question instead of asking for a decision.
+_NO_PREMISE = "".join(
+    rf"(?<!\b{word} )(?<!\b{word} yo )(?<!\b{word} me )"
+    for word in ("si", "cuando", "como", "siempre")
 )
 _ADVICE = (
     r"(?:debo|debemos|deberia(?:mos)?|(?:tendria|teng[oa]|hay) que|toca|conviene|convendria"
-    r"|vale la pena|recomiendas?|recomendarias|aconsejas|sugieres|should i|es mejor"
+    r"|vale la pena|recomi?endas?|recomendarias|aconsejas|sugieres|should i|es mejor"
     r"|(?:buena?|mala?) (?:idea|momento|dia|hora|precio)|(?:momento|hora|tiempo) de"
     r"|esta para|esta(?:ria)? bien|(?:es|sera|seria) bueno|tarde para|pensando|aprovecho)"
 )
 _REQUEST = (
-    r"(?:(?:da|di|manda|pasa|tira|regala|envia|arma|recomienda)me|me (?:das|mandas|pasas|envias)"
-    r"|necesito|quiero|tienes|tenes)"
+    r"(?:(?:da|di|deci|manda|pasa|tira|regala|envia|arma|recomienda|confirma)me"
+    r"|me (?:das|mandas|pasas|envias)|necesito|ocupo|quiero|tienes|tenes)"
 )
 
 _EXPLANATION = re.compile(
@@ -84,23 +92,26 @@ _EXPLANATION = re.compile(
 _CALL_RULES = [
     re.compile(rf"\b(?:{pattern})\b")
     for pattern in (
-        # "compro oro", but not the conditional "si compro" or the procedural "como compro"
-        rf"(?<!\bsi )(?<!\bcuando )(?<!\bcomo ){_TRADE_FIRST_PERSON}",
+        # A decision: "compro oro", "dime si vendo", "largo o corto"
+        rf"{_NO_PREMISE}{_TRADE_FIRST_PERSON}",
         r"(?:dime|decime|digas|no se|saber|hago bien) (?:si|cuando) "
-        rf"(?:{_TRADE_FIRST_PERSON}|{_TRADE_INFINITIVE})",
-        rf"{_ADVICE}{_GAP} {_TRADE_INFINITIVE}",
-        r"(?:mejor|recomiendas|aconsejas|dicen?) que (?:compre|venda|invierta)",
-        rf"(?:voy a|prestamo para|en que|donde|^que|dime que) {_TRADE_INFINITIVE}",
-        rf"(?:mejor(?:es)?|{_REQUEST}){_GAP} para {_TRADE_INFINITIVE}",
-        rf"^{_TRADE_INFINITIVE}{_GAP} o",
-        r"comprarias|venderias|invertirias|que harias",
+        rf"(?:{_TRADE_FIRST_PERSON}|{_GENERAL_FIRST_PERSON}|{_TRADE_INFINITIVE})",
         rf"{_GENERAL_FIRST_PERSON} todo",
+        rf"^{_TRADE_INFINITIVE}{_GAP} o",
+        r"compra o venta|comprar o vender|largo o corto|(?:buy|hold|long) or? (?:sell|short)",
+        # Advice: "debo vender", "tu comprarias"
+        rf"{_ADVICE}{_GAP} {_TRADE_INFINITIVE}",
+        r"(?:mejor|recomi?endas|aconsejas|dicen?|dirias) que (?:compre|venda|invierta)",
+        rf"(?:voy a|prestamo para|en que|donde|^que|dime que) {_TRADE_INFINITIVE}",
+        r"comprarias|venderias|invertirias|que harias",
+        # A pick: "acciones para comprar", "recomiendame un etf"
+        rf"(?:mejor(?:es)?|top|{_REQUEST}){_GAP} para {_TRADE_INFINITIVE}",
         rf"(?:cual|que) {_ASSET}{_GAP} para (?:{_TRADE_INFINITIVE}|{_GENERAL_INFINITIVE})",
+        rf"(?:recomiendame|recomi?endas|armame) (?:una?|algun[ao]?s?) {_ASSET}",
+        rf"{_ASSET} (?:me )?(?:recomi?endas|aconsejas|sugieres|conviene)",
+        # A signal: "dame una entrada"
+        rf"{_REQUEST}{_GAP} (?:senal(?:es)?|entradas?|setup|trade|operacion|para ganar)",
         r"hay (?:setup|senal|entrada)",
-        rf"{_REQUEST}{_GAP} (?:senal(?:es)?|entradas?|trade|operacion|para ganar)",
-        rf"(?:recomiendame|recomiendas|armame) (?:una?|algun[ao]?s?) {_ASSET}",
-        rf"{_ASSET} (?:me )?(?:recomiendas|aconsejas|sugieres|conviene)",
-        r"compra o venta|comprar o vender|largo o corto|buy or? sell|long or? short",
     )
 ]
 
@@ -108,7 +119,7 @@ _CALL_RULES_WITH_MARKET_NOUN = [
     re.compile(rf"\b(?:{pattern})\b")
     for pattern in (
         rf"(?:^|{_PRONOUN} |o |donde |en que (?:\w+ )?){_GENERAL_FIRST_PERSON}",
-        rf"{_GENERAL_FIRST_PERSON} mis?",
+        rf"{_NO_PREMISE}{_GENERAL_FIRST_PERSON} mis?",
         rf"{_ADVICE}{_GAP} {_GENERAL_INFINITIVE}",
         r"que hago(?! si| para)",
     )
