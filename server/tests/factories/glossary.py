@@ -1,4 +1,4 @@
-from garita.glossary.models import GlossaryCategory
+from garita.glossary.models import GlossaryCategory, GlossaryTerm
 from garita.glossary.service import save_term
 
 
@@ -8,6 +8,6 @@ async def create_term(session, name="Pip", **fields):
         "category": GlossaryCategory.TRADING,
         "definition": f"Definición de {name}.",
     }
-    term = await save_term(session, None, name=name, **defaults | fields)
+    term = await save_term(session, GlossaryTerm(), name=name, **defaults | fields)
     await session.commit()
     return term

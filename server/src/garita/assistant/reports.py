@@ -1,8 +1,9 @@
 """Readers' reports about answers, and their review by editors."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +18,7 @@ from garita.assistant.models import (
 )
 from garita.core.clock import get_current_time
 from garita.core.errors import NotFoundError
+from garita.core.pagination import DEFAULT_PAGE_SIZE, fetch_page
 
 
 async def save_report(
@@ -47,13 +49,23 @@ async def save_report(
     )
 
 
-async def get_report(session: AsyncSession, report_id: UUID) -> AnswerReport:
-    report = await session.get(AnswerReport, report_id)
-    if report is None:
-        raise NotFoundError(f"answer report {report_id} does not exist")
-    return report
+async def list_reports(
+    session: AsyncSession, *, is_reviewed: bool, cursor: str | None
+) -> tuple[Sequence[AnswerReport], str | None]:
+    """Return one page of reports, newest first, and the cursor of the next page."""
+    return await fetch_page(
+        session,
+        select(AnswerReport).where(AnswerReport.reviewed_at.is_not(None) == is_reviewed),
+        time_column=AnswerReport.created_at,
+        id_column=AnswerReport.id,
+        cursor=cursor,
+        limit=DEFAULT_PAGE_SIZE,
+    )
 
 
 async def mark_report_reviewed(session: AsyncSession, report_id: UUID) -> None:
-    report = await get_report(session, report_id)
-    report.reviewed_at = report.reviewed_at or get_current_time()
+    await session.execute(
+        update(AnswerReport)
+        .filter_by(id=report_id, reviewed_at=None)
+        .values(reviewed_at=get_current_time())
+    )

@@ -1,10 +1,9 @@
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from garita.core.errors import ConflictError, InvalidInputError, NotFoundError
+from garita.core.errors import ConflictError, InvalidInputError
 from garita.core.response_cache import invalidate_responses
 from garita.glossary.matching import normalize_phrase
 from garita.glossary.models import GlossaryCategory, GlossaryTerm
@@ -29,34 +28,26 @@ async def find_mentioned_terms(session: AsyncSession, text: str, limit: int) -> 
     return sorted(indexes_by_term, key=lambda term: indexes_by_term[term])[:limit]
 
 
-async def get_term(session: AsyncSession, term_id: UUID) -> GlossaryTerm:
-    term = await session.get(GlossaryTerm, term_id)
-    if term is None:
-        raise NotFoundError(f"glossary term {term_id} does not exist")
-    return term
-
-
 async def save_term(
     session: AsyncSession,
-    term_id: UUID | None,
+    term: GlossaryTerm,
     *,
     name: str,
     aliases: Sequence[str],
     category: GlossaryCategory,
     definition: str,
 ) -> GlossaryTerm:
-    """Create a term, or update term_id. A phrase may belong to one term only."""
+    """Write the values to term, which may be new. A phrase may belong to one term only."""
     owner_names_by_phrase = {
         normalize_phrase(phrase): other_term.name
         for other_term in await list_terms(session)
-        if other_term.id != term_id
+        if other_term.id != term.id
         for phrase in other_term.phrases
     }
     _check_phrase("name", name, owner_names_by_phrase)
     for alias in aliases:
         _check_phrase("aliases", alias, owner_names_by_phrase)
 
-    term = GlossaryTerm() if term_id is None else await get_term(session, term_id)
     term.name = name
     term.aliases = list(dict.fromkeys(aliases))
     term.category = category
@@ -67,8 +58,8 @@ async def save_term(
     return term
 
 
-async def delete_term(session: AsyncSession, term_id: UUID) -> None:
-    await session.delete(await get_term(session, term_id))
+async def delete_term(session: AsyncSession, term: GlossaryTerm) -> None:
+    await session.delete(term)
     await invalidate_responses(session, CACHE_TOPIC)
 
 
