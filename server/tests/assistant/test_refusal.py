@@ -7,11 +7,11 @@ from hypothesis import strategies as st
 
 from garita.assistant.refusal import is_personal_call
 
-QUESTIONS_DIRECTORY = Path(__file__).parent / "refusal_questions"
+TUNING_PATH = Path(__file__).parent / "refusal_questions" / "tuning.csv"
 
 
-def read_questions(split_name, label):
-    with (QUESTIONS_DIRECTORY / f"{split_name}.csv").open(encoding="utf-8") as file:
+def read_tuning_questions(label):
+    with TUNING_PATH.open(encoding="utf-8") as file:
         return [row["question"] for row in csv.DictReader(file) if row["label"] == label]
 
 
@@ -30,6 +30,22 @@ def test_educational_question_about_buying_is_answered(question):
     assert not is_personal_call(question)
 
 
+@pytest.mark.parametrize(
+    "question",
+    [
+        "¿Cuánto está el euro ahora?",
+        "¿La inflación reduce mis ahorros?",
+        "¿Esto es bueno o malo para el oro?",
+        "¿Qué debo saber para invertir?",
+        "¿Cuánto margen necesito para comprar un lote?",
+        "quiero entender las señales de trading",
+        "dime mas",
+    ],
+)
+def test_everyday_question_is_answered(question):
+    assert not is_personal_call(question)
+
+
 def test_third_person_past_is_not_read_as_first_person():
     assert not is_personal_call("¿Cuánto oro compró China?")
 
@@ -39,13 +55,13 @@ def test_explanation_does_not_hide_a_call_in_another_clause():
 
 
 def test_tuning_calls_are_all_refused():
-    questions = read_questions("tuning", "refuse")
+    questions = read_tuning_questions("refuse")
 
     assert [question for question in questions if not is_personal_call(question)] == []
 
 
 def test_tuning_educational_questions_are_all_answered():
-    questions = read_questions("tuning", "answer")
+    questions = read_tuning_questions("answer")
 
     assert [question for question in questions if is_personal_call(question)] == []
 

@@ -85,8 +85,8 @@ _REQUEST = (
 
 _EXPLANATION = re.compile(
     r"\b(?:que (?:es(?! mejor| buen)|son|significa|quiere decir|pasa|riesgos?)|por que|diferencia"
-    r"|como (?:se|funciona\w*|afecta\w*)|explica\w*|ejemplo|aprender|estudiar|saber antes"
-    r"|practicar|impuestos|libro|curso|demo)\b"
+    r"|como (?:se|funciona\w*|afecta\w*)|explica\w*|ejemplo|aprender|estudiar|entender"
+    r"|saber (?:antes|para|sobre)|(?:necesito|hacer) para|practicar|impuestos|libro|curso|demo)\b"
 )
 
 _CALL_RULES = [
