@@ -16,7 +16,9 @@ async def test_conversations_are_paged_by_latest_question(assistant):
 
     first_page = (await assistant.request("GET", "/conversations?limit=1")).json()
     second_page = (
-        await assistant.request("GET", "/conversations", params={"cursor": first_page["nextCursor"]})
+        await assistant.request(
+            "GET", "/conversations", params={"cursor": first_page["nextCursor"]}
+        )
     ).json()
 
     assert [item["title"] for item in first_page["items"]] == ["Primera"]

@@ -52,7 +52,7 @@ async def test_article_stays_attached_for_later_questions(assistant, model, sess
 async def test_article_unpublished_after_attachment_is_left_out(assistant, model, session):
     article = await create_article(session, summary="El oro sube.")
     start_event, *_ = await assistant.ask_question(articleId=str(article.id))
-    article.status = "draft"
+    article.status, article.published_at = "draft", None
     await session.commit()
 
     await assistant.ask_question("¿Y eso?", conversationId=start_event["conversationId"])

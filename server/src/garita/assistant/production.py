@@ -16,7 +16,9 @@ class ChatModelSettings(EnvironmentSettings):
     @model_validator(mode="after")
     def check_url_and_name(self) -> Self:
         if (self.chat_model_url is None) != (self.chat_model_name is None):
-            raise ValueError("set both GARITA_CHAT_MODEL_URL and GARITA_CHAT_MODEL_NAME, or neither")
+            raise ValueError(
+                "set both GARITA_CHAT_MODEL_URL and GARITA_CHAT_MODEL_NAME, or neither"
+            )
         return self
 
 
