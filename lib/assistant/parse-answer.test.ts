@@ -29,7 +29,9 @@ describe('parseAnswer', () => {
   it.each(['<script>alert(1)</script>', '[a](https://example.com)', '2 * 3 * 4', '2*3*4', '-0.3%'])(
     'keeps %s as literal text',
     (text) => {
-      expect(parseAnswer(text)).toEqual([{ listMarker: null, spans: [{ text, emphasis: 'none' }] }]);
+      expect(parseAnswer(text)).toEqual([
+        { listMarker: null, spans: [{ text, emphasis: 'none' }] },
+      ]);
     },
   );
 

@@ -40,7 +40,10 @@ function parseBlock(line: string): AnswerBlock {
 
   const headingText = HEADING.exec(line)?.[1];
   if (headingText) {
-    const spans = parseSpans(headingText).map(({ text }) => ({ text, emphasis: 'strong' as const }));
+    const spans = parseSpans(headingText).map(({ text }) => ({
+      text,
+      emphasis: 'strong' as const,
+    }));
     return { listMarker: null, spans };
   }
   return { listMarker: null, spans: parseSpans(line) };

@@ -1,4 +1,7 @@
 // PENDING(assistant)
-export function GlossaryTermSheet(_props: { termId: string | null; onClose: () => void }): React.ReactNode {
+export function GlossaryTermSheet(_props: {
+  termId: string | null;
+  onClose: () => void;
+}): React.ReactNode {
   return null;
 }
