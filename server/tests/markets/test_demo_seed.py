@@ -23,7 +23,9 @@ async def test_seed_fills_every_timeframe_of_every_instrument(
     await seed_markets(session, settings)
 
     counts = list(
-        await session.scalars(select(func.count()).group_by(Candle.symbol, Candle.timeframe))
+        await session.scalars(
+            select(func.count(Candle.start_time)).group_by(Candle.symbol, Candle.timeframe)
+        )
     )
     assert len(counts) == len(INSTRUMENTS) * len(Timeframe)
     assert min(counts) >= 50
