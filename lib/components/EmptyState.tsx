@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, spacing } from '@/lib/theme/tokens';
+
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void; variant?: 'filled' | 'outlined' };
+}
+
+/** Also serves for signed-out and locked states. It centres itself in the space it is given. */
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <Text role="heading" variant="sectionTitle" align="center" style={styles.text}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textTertiary" align="center" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button variant="outlined" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.xxxl * 2,
+  },
+  text: { maxWidth: 320 },
+  action: { minWidth: 180, marginTop: spacing.md },
+});

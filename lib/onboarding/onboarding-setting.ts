@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+
+import { defineSetting, useSetting } from '@/lib/storage/settings';
+
+const onboardingSetting = defineSetting('hasCompletedOnboarding', v.boolean(), false);
+
+export function useHasCompletedOnboarding() {
+  return useSetting(onboardingSetting);
+}

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AccountEffects } from '@/lib/account/AccountEffects';
+import type { User } from '@/lib/account/stored-user';
+import { AppProviders } from '@/lib/screens/AppProviders';
+import { CrashScreen } from '@/lib/screens/CrashScreen';
+import type { Services } from '@/lib/services/ServicesProvider';
+
+import { FAKE_API_URL, FakeServer } from './fake-server';
+import { FakeTokenStore } from './fake-token-store';
+import { FakeWebView } from './FakeWebView';
+import { MemoryPush } from './MemoryPush';
+import { storeSession } from './session';
+
+interface RenderAppOptions {
+  server?: FakeServer;
+  /** Starts the app signed in as this user. */
+  user?: User;
+  services?: Partial<Services>;
+  /** The route that renders `element`, as a path under app/, such as "articles/[id]". */
+  route?: string;
+  initialUrl?: string;
+  /** More routes. Any other address renders an empty screen. */
+  routes?: Record<string, ComponentType>;
+}
+
+/** A service whose methods reject, for a test that does not supply its own. */
+function createMissingService<Service extends object>(name: keyof Services): Service {
+  return new Proxy({} as Service, {
+    get: (_target, method) => () =>
+      Promise.reject(new Error(`${name}.${String(method)} needs services.${name} in renderApp`)),
+  });
+}
+
+function TestLayout() {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <AccountEffects />
+    </>
+  );
+}
+
+/** Renders `element` as a screen inside the app's providers and a router, with fake timers on. */
+export async function renderApp(element: ReactElement, options: RenderAppOptions = {}) {
+  const { server = new FakeServer(), user, route = 'index', routes } = options;
+  const initialUrl = options.initialUrl ?? (route === 'index' ? '/' : `/${route}`);
+  const services: Services = {
+    apiUrl: FAKE_API_URL,
+    transport: server,
+    tokenStore: new FakeTokenStore(),
+    push: new MemoryPush(),
+    billing: createMissingService('billing'),
+    deviceCalendar: createMissingService('deviceCalendar'),
+    WebView: FakeWebView,
+    readFontAsDataUrl: async () => 'data:font/ttf;base64,',
+    openUrl: jest.fn(async () => {}),
+    ...options.services,
+  };
+  if (user) {
+    await storeSession(services.tokenStore, user);
+  }
+
+  function Wrapper({ children }: PropsWithChildren) {
+    return (
+      <AppProviders services={services}>
+        <View testID="app">{children}</View>
+      </AppProviders>
+    );
+  }
+
+  const EmptyScreen = () => null;
+  const result = renderRouter(
+    {
+      // Without a boundary, an error during a render makes the test hang until its timeout.
+      _layout: { default: TestLayout, ErrorBoundary: CrashScreen },
+      index: EmptyScreen,
+      '(auth)/sign-in': EmptyScreen,
+      '[...path]': EmptyScreen,
+      [route]: () => element,
+      ...routes,
+    },
+    { initialUrl, wrapper: Wrapper },
+  );
+  await screen.findByTestId('app');
+  return { ...result, server, services };
+}
