@@ -35,9 +35,8 @@ const STORE_ACCOUNT_PATH = '/dev/store-account';
 /** A store with one account, which the dev server keeps so that it outlives a reinstall. */
 export class FakeBilling implements BillingService {
   readonly store = 'app_store';
-  /** How `purchase` ends. The dev menu sets it. */
-  outcome: FakeOutcome = 'succeed';
 
+  private outcome: FakeOutcome = 'succeed';
   private readonly client: AxiosInstance;
   private readonly updateHandlers = new Set<() => void>();
 
@@ -99,6 +98,15 @@ export class FakeBilling implements BillingService {
   onPurchaseUpdate(handler: () => void): () => void {
     this.updateHandlers.add(handler);
     return () => this.updateHandlers.delete(handler);
+  }
+
+  getOutcome(): FakeOutcome {
+    return this.outcome;
+  }
+
+  /** Chooses how the following purchases end. */
+  setOutcome(outcome: FakeOutcome): void {
+    this.outcome = outcome;
   }
 
   async approvePendingPurchases(): Promise<void> {

@@ -11,7 +11,7 @@ import { Logo } from '@/lib/components/Logo';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
 import { formatLongDate } from '@/lib/format/dates';
-import { useServices } from '@/lib/services/services';
+import { useServices } from '@/lib/services/ServicesProvider';
 import { useTheme } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ApiClient } from '@/lib/api/api-client';
 import { useApi } from '@/lib/api/DataProvider';
 import type { BillingPlan, BillingService } from '@/lib/services/billing/billing-service';
-import { useServices } from '@/lib/services/services';
+import { useServices } from '@/lib/services/ServicesProvider';
 
 /** The plans on sale. An empty list means that purchases are not available. */
 export function usePlansQuery() {

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useSession } from '@/lib/account/use-session';
 import { isPrivateQuery } from '@/lib/api/query-client';
 import { useIsOnline } from '@/lib/api/use-is-online';
-import { useServices } from '@/lib/services/services';
+import { useServices } from '@/lib/services/ServicesProvider';
 
 import { ENTITLEMENT_QUERY_KEY, useEntitlementQuery } from './entitlement-query';
 import { logStoreError } from './purchase-flow';

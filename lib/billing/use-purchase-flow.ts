@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useSessionStore } from '@/lib/account/SessionProvider';
 import { useApi } from '@/lib/api/DataProvider';
-import { useServices } from '@/lib/services/services';
+import { useServices } from '@/lib/services/ServicesProvider';
 
 import { ENTITLEMENT_QUERY_KEY } from './entitlement-query';
 import { PurchaseFlow } from './purchase-flow';
