@@ -173,7 +173,7 @@ it('says that purchases are not available without the native module', async () =
 
 it('says that purchases are not available when the server cannot verify the store', async () => {
   const server = createBillingServer().on('get', '/billing/stores', () => ({
-    items: ['play_store'],
+    items: ['play_store' as const],
   }));
 
   await renderPaywall(createBillingMock(), server);

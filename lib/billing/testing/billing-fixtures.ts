@@ -59,7 +59,7 @@ export function createBillingMock(): jest.Mocked<BillingService> {
 export function createBillingServer(initialEntitlement = buildFreeEntitlement()): FakeServer {
   let entitlement = initialEntitlement;
   return new FakeServer()
-    .on('get', '/billing/stores', () => ({ items: ['app_store', 'play_store'] }))
+    .on('get', '/billing/stores', () => ({ items: ['app_store' as const] }))
     .on('get', '/me/entitlement', () => entitlement)
     .on('post', '/billing/receipts', () => {
       entitlement = buildPremiumEntitlement();
