@@ -11,6 +11,7 @@ from dev.fake_push_gateway import FakePushGateway
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.settings import DevSettings
 from garita.core.database import Database
+from garita.core.logs import configure_logging
 from garita.core.settings import Settings
 from garita.main import create_app
 from garita.services import Services
@@ -20,6 +21,7 @@ from tests.helpers.console import sign_in_to_console
 from tests.helpers.database import delete_all_rows, restore_shipped_rows, save_shipped_rows
 from tests.helpers.server import serve_app
 
+configure_logging()
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 

@@ -9,7 +9,6 @@ from garita.accounts import jobs as accounts_jobs
 from garita.alerts import jobs as alerts_jobs
 from garita.articles import jobs as articles_jobs
 from garita.assistant import jobs as assistant_jobs
-from garita.billing import jobs as billing_jobs
 from garita.core.jobs import Worker
 from garita.core.mail import MAIL_KIND, deliver_mail
 from garita.core.outbox import delete_completed_messages
@@ -28,7 +27,6 @@ def create_worker(settings: Settings, services: Services) -> Worker:
     if services.mailer is not None:
         worker.add_outbox_consumer(MAIL_KIND, partial(deliver_mail, services.mailer), concurrency=2)
     accounts_jobs.register_jobs(worker)
-    billing_jobs.register_jobs(worker, services.receipt_verifier)
     alerts_jobs.register_jobs(worker, services.push_gateway)
     articles_jobs.register_jobs(worker)
     markets_jobs.register_jobs(worker)

@@ -1,4 +1,5 @@
 import re
+from uuid import uuid4
 
 import pytest
 from starlette.routing import Route
@@ -17,7 +18,7 @@ async def test_every_console_route_sends_a_guest_to_sign_in(app, client):
     locations = {}
     for route in list_console_routes(app):
         if route.name not in ("login", "logout"):
-            path = re.sub(r"\{[^}]+\}", "api-key", route.path)
+            path = re.sub(r"\{[^}]+\}", str(uuid4()), route.path)
             response = await client.request(min(route.methods), f"/console{path}")
             locations[route.path] = response.headers.get("location")
 
@@ -87,3 +88,8 @@ async def test_every_menu_link_opens(console, shipped_content):
 @pytest.mark.parametrize("view", VIEWS)
 def test_section_has_a_description(view):
     assert view.description
+
+
+@pytest.mark.parametrize("view", [view for view in VIEWS if getattr(view, "can_edit", False)])
+async def test_malformed_record_key_is_not_found(console, view):
+    assert (await console.get(f"/{view.identity}/edit/42")).status_code == 404

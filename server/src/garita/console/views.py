@@ -123,6 +123,10 @@ class ServiceModelView(ConsoleSection, ModelView):
         async with begin_session(request) as session:
             return await self.get_record(session, request.path_params["pk"])
 
+    async def get_object_for_details(self, request: Request) -> Any:
+        """SQLAdmin calls this for its permission check before an edit."""
+        return await self.get_object_for_edit(request)
+
     async def get_record(self, session: AsyncSession, pk: str, *, lock: bool = False) -> Any:
         try:
             key = UUID(pk) if self.pk_columns[0].type.python_type is UUID else pk

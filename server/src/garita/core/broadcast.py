@@ -82,7 +82,8 @@ class BroadcastListener:
             self._set_connected(True)
             while True:
                 with suppress(TimeoutError):
-                    await asyncio.wait_for(terminated.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
+                    async with asyncio.timeout(HEALTH_CHECK_INTERVAL_SECONDS):
+                        await terminated.wait()
                 await connection.execute("SELECT 1", timeout=HEALTH_CHECK_INTERVAL_SECONDS)
         finally:
             connection.terminate()

@@ -1,8 +1,8 @@
 """The background process: periodic jobs and outbox consumers."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import suppress
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
 from datetime import UTC
 
@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.core.broadcast import BroadcastListener
 from garita.core.clock import get_current_time
-from garita.core.database import Database
+from garita.core.database import Database, DatabaseUnavailableError
 from garita.core.outbox import OUTBOX_CHANNEL, OutboxHandler, process_next_message
 from garita.core.settings import Settings
 
@@ -88,8 +88,9 @@ class Worker:
         """Polling finds the messages whose broadcast was lost."""
 
     async def _run_job(self, job: Job) -> None:
-        async with self.database.begin() as session:
-            await job(session)
+        with _log_failure("job_failed", job=repr(job)):
+            async with self.database.begin() as session:
+                await job(session)
 
     async def _process_next(self, consumer: _Consumer) -> bool:
         async with self.database.begin() as session:
@@ -98,10 +99,19 @@ class Worker:
     async def _consume(self, consumer: _Consumer) -> None:
         while True:
             consumer.message_arrived.clear()
-            try:
+            with _log_failure("outbox_consumer_failed", kind=consumer.kind):
                 if await self._process_next(consumer):
                     continue
-            except Exception:
-                logger.exception("outbox_consumer_failed", kind=consumer.kind)
             with suppress(TimeoutError):
-                await asyncio.wait_for(consumer.message_arrived.wait(), POLL_INTERVAL_SECONDS)
+                async with asyncio.timeout(POLL_INTERVAL_SECONDS):
+                    await consumer.message_arrived.wait()
+
+
+@contextmanager
+def _log_failure(event: str, **context: str) -> Iterator[None]:
+    try:
+        yield
+    except DatabaseUnavailableError:
+        pass  # The listener logs an outage once, instead of every consumer each second.
+    except Exception:
+        logger.exception(event, **context)

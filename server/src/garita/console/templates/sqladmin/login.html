@@ -19,6 +19,7 @@
         <input id="password" name="password" type="password" autocomplete="current-password" maxlength="256" required>
       </div>
       <button class="button">Iniciar sesión</button>
+      <a class="button-text" href="/account/reset-code">Olvidé mi contraseña</a>
     </form>
   </main>
 {% endblock %}
