@@ -1,8 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useApi } from '@/lib/api/DataProvider';
+import { useSnackbar } from '@/lib/components/Snackbar';
 
 import { useSessionStore } from './SessionProvider';
 import { useSetSignInRequest, useSignInRequest } from './SignInRequestProvider';
@@ -11,6 +13,7 @@ import { useSession } from './use-session';
 /** The account's app-wide behaviour. Render it once, inside the router. */
 export function AccountEffects() {
   useUserRefresh();
+  useRejectionNotice();
   useSignInRequestResolution();
   return null;
 }
@@ -20,15 +23,26 @@ function useUserRefresh(): void {
   const api = useApi();
   const store = useSessionStore();
   const { isSignedIn } = useSession();
-  const { data: user } = useQuery({
+  useQuery({
     queryKey: ['memory', 'me'],
-    queryFn: ({ signal }) => api.get('/me', { signal }),
+    queryFn: async ({ signal }) => {
+      const user = await api.get('/me', { signal });
+      await store.updateUser(user);
+      return user;
+    },
     enabled: isSignedIn,
   });
+}
 
-  useEffect(() => {
-    if (user) void store.updateUser(user);
-  }, [store, user]);
+function useRejectionNotice(): void {
+  const { t } = useLingui();
+  const store = useSessionStore();
+  const showSnackbar = useSnackbar();
+
+  useEffect(
+    () => store.subscribeToRejection(() => showSnackbar(t`Tu sesión terminó. Inicia sesión de nuevo.`)),
+    [store, showSnackbar, t],
+  );
 }
 
 /** When the sign-in screens close, runs the pending action, or drops it if nobody signed in. */

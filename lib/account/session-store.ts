@@ -59,8 +59,11 @@ export class SessionStore {
 
   /** Adopts a session that the server has just issued. */
   async startSession(session: Session): Promise<void> {
-    void this.revokeOrphanToken();
+    if (this.session && this.session.user.id !== session.user.id) {
+      this.orphanToken = this.session.token;
+    }
     await this.switchSession(session);
+    void this.revokeOrphanToken();
     await this.tokenStore
       .setToken(session.token)
       .then(() => writeStoredUser(session.user))

@@ -1,12 +1,12 @@
-import { openURL } from 'expo-linking';
-
 import { useApi } from '@/lib/api/DataProvider';
+import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
 
 /** Opens the terms and privacy pages that the server hosts. */
 export function useLegalPages(): { openTerms: () => void; openPrivacy: () => void } {
   const api = useApi();
+  const openExternalUrl = useOpenExternalUrl();
   return {
-    openTerms: () => void openURL(api.resolveUrl('/legal/terms')),
-    openPrivacy: () => void openURL(api.resolveUrl('/legal/privacy')),
+    openTerms: () => void openExternalUrl(api.resolveUrl('/legal/terms')),
+    openPrivacy: () => void openExternalUrl(api.resolveUrl('/legal/privacy')),
   };
 }

@@ -1,0 +1,65 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import * as v from 'valibot';
+
+import { useApi } from '@/lib/api/DataProvider';
+import { FormTextField } from '@/lib/components/FormTextField';
+
+import { emailSchema, existingPasswordSchema } from './forms/field-schemas';
+import { ForgotPasswordLink } from './forms/ForgotPasswordLink';
+import { FormScreen } from './forms/FormScreen';
+import {
+  emailInputProps,
+  existingPasswordInputProps,
+  getLastFieldProps,
+  getNextFieldProps,
+} from './forms/input-props';
+import { useAccountForm } from './forms/use-account-form';
+import { useSignInRequest } from './SignInRequestProvider';
+import { useCompleteSignIn } from './use-complete-sign-in';
+
+const schema = v.object({ email: emailSchema, password: existingPasswordSchema });
+
+export function SignInScreen() {
+  const { t } = useLingui();
+  const api = useApi();
+  const completeSignIn = useCompleteSignIn();
+  const request = useSignInRequest();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useAccountForm({
+    schema,
+    defaultValues: { email, password: '' },
+    onSubmit: async (body) => completeSignIn(await api.post('/auth/sign-in', { body })),
+  });
+  const getEmail = () => form.getValues('email');
+
+  return (
+    <FormScreen
+      title={t`Inicia sesión`}
+      subtitle={request?.reason ?? t`Tus guardados, alertas y conversaciones van con tu cuenta.`}
+      dismissIcon="close"
+      headerAction={{
+        label: t`Crear cuenta`,
+        onPress: () => router.replace({ pathname: '/sign-up', params: { email: getEmail() } }),
+      }}
+      form={form}
+      submitLabel={t`Iniciar sesión`}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t`Correo`}
+        {...emailInputProps}
+        {...getNextFieldProps(() => form.setFocus('password'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t`Contraseña`}
+        {...existingPasswordInputProps}
+        {...getLastFieldProps(form.submit)}
+      />
+      <ForgotPasswordLink getEmail={getEmail} />
+    </FormScreen>
+  );
+}

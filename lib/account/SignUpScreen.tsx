@@ -1,0 +1,84 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import * as v from 'valibot';
+
+import { useApi } from '@/lib/api/DataProvider';
+import { FormTextField } from '@/lib/components/FormTextField';
+
+import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from './forms/field-schemas';
+import { FormScreen } from './forms/FormScreen';
+import {
+  displayNameInputProps,
+  emailInputProps,
+  getLastFieldProps,
+  getNextFieldProps,
+  newPasswordInputProps,
+} from './forms/input-props';
+import { LinkRow } from './forms/LinkRow';
+import { useAccountForm } from './forms/use-account-form';
+import { useCompleteSignIn } from './use-complete-sign-in';
+import { useLegalPages } from './use-legal-pages';
+
+const schema = v.object({
+  displayName: v.string(),
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen() {
+  const { t } = useLingui();
+  const api = useApi();
+  const completeSignIn = useCompleteSignIn();
+  const { openTerms, openPrivacy } = useLegalPages();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useAccountForm({
+    schema,
+    defaultValues: { displayName: '', email, password: '' },
+    onSubmit: async (body) => completeSignIn(await api.post('/auth/sign-up', { body })),
+  });
+
+  return (
+    <FormScreen
+      title={t`Crea tu cuenta`}
+      subtitle={t`Es gratis. Guarda artículos, recibe alertas y pregunta al asistente.`}
+      dismissIcon="close"
+      headerAction={{
+        label: t`Ya tengo cuenta`,
+        onPress: () =>
+          router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
+      }}
+      form={form}
+      submitLabel={t`Crear cuenta`}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t`Nombre (opcional)`}
+        {...displayNameInputProps}
+        {...getNextFieldProps(() => form.setFocus('email'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t`Correo`}
+        {...emailInputProps}
+        {...getNextFieldProps(() => form.setFocus('password'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t`Contraseña`}
+        hint={t`Al menos ${MIN_PASSWORD_LENGTH} caracteres.`}
+        {...newPasswordInputProps}
+        {...getLastFieldProps(form.submit)}
+      />
+      <LinkRow
+        prompt={t`Al crear tu cuenta aceptas:`}
+        links={[
+          { label: t`Términos`, onPress: openTerms },
+          { label: t`Privacidad`, onPress: openPrivacy },
+        ]}
+      />
+    </FormScreen>
+  );
+}

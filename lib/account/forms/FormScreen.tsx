@@ -1,0 +1,70 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/lib/components/Button';
+import { Notice } from '@/lib/components/Notice';
+import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { ScrollScreen } from '@/lib/components/ScrollScreen';
+import { StackHeader } from '@/lib/components/StackHeader';
+import { Text } from '@/lib/components/Text';
+import { spacing } from '@/lib/theme/tokens';
+
+interface FormScreenProps extends Pick<
+  ComponentProps<typeof StackHeader>,
+  'dismissIcon' | 'onDismiss'
+> {
+  title: string;
+  subtitle: string;
+  headerAction?: { label: string; onPress: () => void };
+  form: { submit: () => void; isSubmitting: boolean; errorMessage: string | undefined };
+  submitLabel: string;
+  isDestructive?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of the account forms. The button and the error stay in view above the keyboard. */
+export function FormScreen({
+  title,
+  subtitle,
+  headerAction,
+  form,
+  submitLabel,
+  isDestructive = false,
+  children,
+  ...headerProps
+}: FormScreenProps) {
+  const header = (
+    <>
+      <StackHeader {...headerProps} actions={headerAction && <Button compact variant="text" {...headerAction} />} />
+      <OfflineBanner />
+    </>
+  );
+  const footer = (
+    <>
+      {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'destructive' : 'filled'}
+        loading={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer} contentStyle={styles.content}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="screenTitle">
+          {title}
+        </Text>
+        <Text color="textSecondary">{subtitle}</Text>
+      </View>
+      {children}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  heading: { gap: spacing.sm, marginBottom: spacing.md },
+});
