@@ -40,7 +40,8 @@ function useRejectionNotice(): void {
   const showSnackbar = useSnackbar();
 
   useEffect(
-    () => store.subscribeToRejection(() => showSnackbar(t`Tu sesión terminó. Inicia sesión de nuevo.`)),
+    () =>
+      store.subscribeToRejection(() => showSnackbar(t`Tu sesión terminó. Inicia sesión de nuevo.`)),
     [store, showSnackbar, t],
   );
 }

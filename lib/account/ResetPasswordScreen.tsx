@@ -121,7 +121,11 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
       <LinkRow
         prompt={t`¿No llegó?`}
         links={[
-          { label: t`Enviar otro código`, loading: resendCode.isPending, onPress: resendCode.mutate },
+          {
+            label: t`Enviar otro código`,
+            loading: resendCode.isPending,
+            onPress: resendCode.mutate,
+          },
         ]}
       />
       {/* Not snackbars, which the open keyboard would cover. */}

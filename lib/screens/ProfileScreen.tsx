@@ -66,12 +66,19 @@ function ContentSection() {
           )
         }
       />
-      <ListRow icon="award" title={t`Curso y mentoría`} onPress={() => router.navigate('/premium')} />
+      <ListRow
+        icon="award"
+        title={t`Curso y mentoría`}
+        onPress={() => router.navigate('/premium')}
+      />
       <ListRow
         icon="life-buoy"
         title={t`Soporte`}
         onPress={() =>
-          requireAccount(() => router.navigate('/support'), t`Inicia sesión para escribir a soporte.`)
+          requireAccount(
+            () => router.navigate('/support'),
+            t`Inicia sesión para escribir a soporte.`,
+          )
         }
       />
     </ListGroup>

@@ -35,7 +35,10 @@ export function FormScreen({
 }: FormScreenProps) {
   const header = (
     <>
-      <StackHeader {...headerProps} actions={headerAction && <Button compact variant="text" {...headerAction} />} />
+      <StackHeader
+        {...headerProps}
+        actions={headerAction && <Button compact variant="text" {...headerAction} />}
+      />
       <OfflineBanner />
     </>
   );
