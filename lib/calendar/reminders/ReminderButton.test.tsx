@@ -25,7 +25,10 @@ function ReminderHarness({ event }: { event: Schemas['CalendarEvent'] }) {
   return (
     <>
       <ReminderButton event={event} />
-      <Button title="Sign in" onPress={() => sessionStore.start({ token: 't', user: buildUser() })} />
+      <Button
+        title="Sign in"
+        onPress={() => sessionStore.startSession({ token: 't', user: buildUser() })}
+      />
       <Button title="Sign out" onPress={() => sessionStore.signOut()} />
     </>
   );

@@ -1,8 +1,10 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createDevicePush } from './device-push';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -94,6 +96,12 @@ describe('createDevicePush', () => {
     }
 
     expect(handler).toHaveBeenCalledTimes(2);
+  });
+
+  it('has no token in Expo Go', async () => {
+    jest.mocked(isRunningInExpoGo).mockReturnValue(true);
+
+    expect(await createDevicePush().getToken()).toBeNull();
   });
 
   it('schedules a date trigger on the reminders channel', async () => {
