@@ -36,6 +36,7 @@ export function useArticle(id: string) {
     isLocked: detail?.isLocked ?? (preview !== undefined && !isReadable(preview, hasPremiumAccess)),
     isMissing: hasErrorCode(error, 'article_not_found') || hasErrorCode(error, 'invalid_input'),
     error,
+    isFetching,
     dataUpdatedAt,
     refetch,
   };

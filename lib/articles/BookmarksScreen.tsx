@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+
+import { useRequireAccount } from '@/lib/account/use-require-account';
+import { useSession } from '@/lib/account/use-session';
+import { EmptyState } from '@/lib/components/EmptyState';
+import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { QueryState } from '@/lib/components/QueryState';
+import { Screen } from '@/lib/components/Screen';
+import { StackHeader } from '@/lib/components/StackHeader';
+
+import { ArticleList } from './ArticleList';
+import { ListSkeleton } from './ArticleSkeletons';
+import { useBookmarksQuery } from './bookmark-queries';
+
+export function BookmarksScreen() {
+  const { t } = useLingui();
+  const { isSignedIn } = useSession();
+  const requireAccount = useRequireAccount();
+  const query = useBookmarksQuery();
+
+  const header = (
+    <>
+      <StackHeader title={t`Guardados`} />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      illustration="bookmark"
+      title={t`Aún no has guardado nada`}
+      message={t`Toca el marcador de un artículo para leerlo después, también sin conexión.`}
+      action={{ label: t`Ver noticias`, onPress: () => router.dismissTo('/') }}
+    />
+  );
+
+  return (
+    <Screen header={header} extendsToBottomEdge>
+      {isSignedIn ? (
+        <QueryState
+          query={query}
+          skeleton={<ListSkeleton />}
+          isEmpty={(articles) => articles.length === 0}
+          empty={empty}
+        >
+          {(articles) => <ArticleList articles={articles} onRefresh={query.refetch} />}
+        </QueryState>
+      ) : (
+        <EmptyState
+          illustration="bookmark"
+          title={t`Guarda artículos para después`}
+          message={t`Con una cuenta puedes guardarlos y leerlos sin conexión.`}
+          action={{ label: t`Iniciar sesión`, onPress: () => requireAccount() }}
+        />
+      )}
+    </Screen>
+  );
+}
