@@ -33,7 +33,14 @@ interface ArticleListProps {
   ref?: Ref<ArticleListRef>;
 }
 
-export function ArticleList({ articles, header, paging, overline, onRefresh, ref }: ArticleListProps) {
+export function ArticleList({
+  articles,
+  header,
+  paging,
+  overline,
+  onRefresh,
+  ref,
+}: ArticleListProps) {
   const now = useCurrentTime();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);

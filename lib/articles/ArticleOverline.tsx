@@ -12,7 +12,11 @@ interface ArticleOverlineProps {
   color?: ColorName;
 }
 
-export function ArticleOverline({ label, isPremium, color = 'textTertiary' }: ArticleOverlineProps) {
+export function ArticleOverline({
+  label,
+  isPremium,
+  color = 'textTertiary',
+}: ArticleOverlineProps) {
   return (
     <View style={styles.overline}>
       <Text variant="overline" color={color}>

@@ -5,7 +5,7 @@ import { Text } from '@/lib/components/Text';
 import { formatTimeAgo } from '@/lib/format/relative-time';
 import { useCurrentTime } from '@/lib/format/use-current-time';
 import { createThemedStyles } from '@/lib/theme/theme';
-import { GUTTER, spacing } from '@/lib/theme/tokens';
+import { GUTTER } from '@/lib/theme/tokens';
 
 import type { ArticlePreview } from './article';
 import { getTopicLabel } from './article-labels';
@@ -17,7 +17,11 @@ export function LeadStory({ article }: { article: ArticlePreview }) {
   const styles = useStyles();
   const now = useCurrentTime();
   return (
-    <PressableScale pressedScale={0.99} onPress={() => openArticle(article.id)} style={styles.story}>
+    <PressableScale
+      pressedScale={0.99}
+      onPress={() => openArticle(article.id)}
+      style={styles.story}
+    >
       <ArticleCover article={article} variant="wide" />
       <View style={styles.texts}>
         <ArticleOverline label={getTopicLabel(article)} isPremium={article.isPremium} />

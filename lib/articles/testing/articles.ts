@@ -1,3 +1,4 @@
+import { buildFreeEntitlement } from '@/lib/billing/testing/billing-fixtures';
 import { createErrorReply, FakeServer } from '@/lib/testing/fake-server';
 
 import { type ArticleDetail, getPreview, lockArticle, matchesFilter } from '../article';
@@ -34,19 +35,14 @@ export function buildArticle(fields: Partial<ArticleDetail> = {}): ArticleDetail
 
 /** Serves articles, the entitlement and bookmarks from fields that a test may change. */
 export class FakeArticleServer extends FakeServer {
-  premiumExpiresAt: string | null = null;
+  entitlement = buildFreeEntitlement();
   bookmarks: ArticleDetail[] = [];
 
   constructor(public articles: ArticleDetail[] = []) {
     super();
     this.on('get', '/articles', ({ query }) => {
-      const matches = this.articles.filter((article) =>
-        matchesFilter(article, {
-          category: query?.category ?? undefined,
-          kind: query?.kind ?? undefined,
-        }),
-      );
-      const startIndex = Number(query?.cursor ?? 0);
+      const matches = this.articles.filter((article) => matchesFilter(article, query));
+      const startIndex = Number(query.cursor ?? 0);
       const endIndex = startIndex + PAGE_SIZE;
       return {
         items: matches.slice(startIndex, endIndex).map(getPreview),
@@ -55,29 +51,30 @@ export class FakeArticleServer extends FakeServer {
     });
     this.on('get', '/articles/{id}', ({ path }) => {
       const article = this.getArticle(path.id);
-      return article.isPremium && !this.premiumExpiresAt ? lockArticle(article) : article;
+      return article.isPremium && this.entitlement.tier === 'free' ? lockArticle(article) : article;
     });
-    this.on('get', '/me/entitlement', () => ({
-      tier: this.premiumExpiresAt ? 'premium' : 'free',
-      plan: null,
-      expiresAt: this.premiumExpiresAt,
-      source: null,
-    }));
+    this.on('get', '/me/entitlement', () => this.entitlement);
     this.on('get', '/me/bookmarks', () => ({
       items: this.bookmarks.map(getPreview),
       nextCursor: null,
     }));
     this.on('put', '/me/bookmarks/{articleId}', ({ path }) => {
       this.bookmarks.unshift(this.getArticle(path.articleId));
+      return undefined;
     });
     this.on('delete', '/me/bookmarks/{articleId}', ({ path }) => {
       this.bookmarks = this.bookmarks.filter(({ id }) => id !== path.articleId);
+      return undefined;
     });
   }
 
-  private getArticle(id: string): ArticleDetail {
+  private getArticle(id: string | undefined): ArticleDetail {
     const article = this.articles.find((candidate) => candidate.id === id);
     if (!article) throw createErrorReply(404, 'article_not_found', 'No disponible.');
     return article;
   }
+}
+
+export function buildArticles(count: number, fields: Partial<ArticleDetail> = {}): ArticleDetail[] {
+  return Array.from({ length: count }, () => buildArticle(fields));
 }

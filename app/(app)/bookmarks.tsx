@@ -1,0 +1,1 @@
+export { BookmarksScreen as default } from '@/lib/articles/BookmarksScreen';

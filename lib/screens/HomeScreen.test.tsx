@@ -1,0 +1,120 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import type { ArticleDetail } from '@/lib/articles/article';
+import { buildArticle, buildArticles, FakeArticleServer } from '@/lib/articles/testing/articles';
+import { createErrorReply } from '@/lib/testing/fake-server';
+import { renderApp } from '@/lib/testing/render-app';
+
+import { HomeScreen } from './HomeScreen';
+
+const lead = buildArticle({ title: 'El oro sube' });
+const row = buildArticle({ title: 'La Fed espera', category: 'fed' });
+
+async function renderHome(articles = [lead, row]) {
+  const server = new FakeArticleServer(articles);
+  const app = await renderApp(<HomeScreen />, { server });
+  await screen.findByText(articles[0]?.title ?? 'Todavía no hay noticias');
+  return { ...app, server };
+}
+
+async function announceArticle(server: FakeArticleServer, article: ArticleDetail) {
+  await waitFor(() => expect(server.getUpdateStreams()).toHaveLength(1));
+  server.articles = [article, ...server.articles];
+  await act(async () =>
+    server.sendUpdate({ type: 'articles', articleId: article.id, category: article.category }),
+  );
+}
+
+it('opens the article of a row', async () => {
+  const app = await renderHome();
+
+  await userEvent.press(await screen.findByText(row.title));
+
+  expect(app.getPathname()).toBe(`/articles/${row.id}`);
+});
+
+it('filters by category', async () => {
+  await renderHome();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+
+  expect(await screen.findByText(row.title)).toBeOnTheScreen();
+  expect(screen.queryByText(lead.title)).toBeNull();
+});
+
+it('filters the cached feed while offline', async () => {
+  const { server } = await renderHome();
+  await act(async () => server.setOffline(true));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+
+  expect(screen.getByText(row.title)).toBeOnTheScreen();
+  expect(screen.getByText(/Sin conexión · actualizado/)).toBeOnTheScreen();
+});
+
+it('offers every category from an empty one', async () => {
+  await renderHome();
+  await userEvent.press(screen.getByRole('button', { name: 'Cripto' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Ver todo' }));
+
+  expect(screen.getByText(lead.title)).toBeOnTheScreen();
+});
+
+it('requests the next page with the cursor of the first', async () => {
+  const { server } = await renderHome(buildArticles(25));
+
+  await waitFor(() => {
+    const cursors = server.getRequests('get', '/articles').map(({ query }) => query.cursor);
+    expect(cursors).toEqual([undefined, '20']);
+  });
+});
+
+it('shows a new article after a pull to refresh', async () => {
+  const { server } = await renderHome();
+  server.articles = [buildArticle({ title: 'Última hora' }), lead, row];
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Última hora')).toBeOnTheScreen();
+});
+
+it('adds a newly published article only when the reader asks', async () => {
+  const { server } = await renderHome();
+  await announceArticle(server, buildArticle({ title: 'Última hora' }));
+  expect(screen.queryByText('Última hora')).toBeNull();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Nuevos artículos' }));
+
+  expect(await screen.findByText('Última hora')).toBeOnTheScreen();
+});
+
+it('does not announce an article of another category', async () => {
+  const { server } = await renderHome();
+  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+
+  await announceArticle(server, buildArticle({ category: 'crypto' }));
+
+  expect(screen.queryByRole('button', { name: 'Nuevos artículos' })).toBeNull();
+});
+
+it('retries after a server error', async () => {
+  const server = new FakeArticleServer().on('get', '/articles', () => {
+    throw createErrorReply(500, 'internal_error');
+  });
+  await renderApp(<HomeScreen />, { server });
+  const retryButton = await screen.findByRole('button', { name: 'Reintentar' });
+  server.on('get', '/articles', () => ({ items: [lead], nextCursor: null }));
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText(lead.title)).toBeOnTheScreen();
+});
+
+it('shows an article of an unknown category and kind', async () => {
+  await renderHome([buildArticle({ category: 'sports' as never, kind: 'podcast' as never })]);
+
+  expect(screen.getByText('Noticias')).toBeOnTheScreen();
+  expect(screen.getByTestId('category-illustration', { includeHiddenElements: true })).toBeTruthy();
+});
