@@ -37,7 +37,7 @@ it('opens the article of a row', async () => {
 it('filters by category', async () => {
   await renderHome();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+  await userEvent.press(screen.getByLabelText('Fed'));
 
   expect(await screen.findByText(row.title)).toBeOnTheScreen();
   expect(screen.queryByText(lead.title)).toBeNull();
@@ -47,7 +47,7 @@ it('filters the cached feed while offline', async () => {
   const { server } = await renderHome();
   await act(async () => server.setOffline(true));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+  await userEvent.press(screen.getByLabelText('Fed'));
 
   expect(screen.getByText(row.title)).toBeOnTheScreen();
   expect(screen.getByText(/Sin conexión · actualizado/)).toBeOnTheScreen();
@@ -92,7 +92,7 @@ it('adds a newly published article only when the reader asks', async () => {
 
 it('does not announce an article of another category', async () => {
   const { server } = await renderHome();
-  await userEvent.press(screen.getByRole('button', { name: 'Fed' }));
+  await userEvent.press(screen.getByLabelText('Fed'));
 
   await announceArticle(server, buildArticle({ category: 'crypto' }));
 
