@@ -139,11 +139,23 @@ it('signs out after a 401', async () => {
   expect(tokenStore.token).toBeNull();
 });
 
-it('keeps the cache when the same account gets a new token', async () => {
+it('keeps the cache, as stale, when the same account gets a new token', async () => {
   const { store, queryClient } = await launchSignedIn();
   queryClient.setQueryData(BODY_KEY, 'premium body');
 
   await store.startSession({ token: 'rotated', user });
 
-  expect(queryClient.getQueryData(BODY_KEY)).toBe('premium body');
+  expect(queryClient.getQueryState(BODY_KEY)).toMatchObject({
+    data: 'premium body',
+    isInvalidated: true,
+  });
+});
+
+it("revokes the previous account's token when another account signs in", async () => {
+  const { store } = await launchSignedIn();
+
+  await store.startSession({ token: 'issued', user: buildUser({ id: 'luis' }) });
+
+  await waitFor(() => expect(getRevokedTokens()).toEqual([STORED_TOKEN]));
+  expect(tokenStore.token).toBe('issued');
 });

@@ -1,5 +1,6 @@
 import { ApiError } from '@/lib/api/api-error';
 import type { DataLayer } from '@/lib/api/data-layer';
+import { isPrivateQuery } from '@/lib/api/query-client';
 import type { TokenStore } from '@/lib/services/token-store/token-store';
 
 import { deleteStoredUser, readStoredUser, type User, writeStoredUser } from './stored-user';
@@ -117,7 +118,12 @@ export class SessionStore {
     const accountId = session?.user.id ?? null;
     const isSameAccount = accountId === (this.getUser()?.id ?? null);
     this.setSession(session);
-    if (!isSameAccount) await this.dataLayer.persister.switchAccount(accountId);
+    if (isSameAccount) {
+      // The data stays, but the server may have dropped what it tied to the previous token.
+      void this.dataLayer.queryClient.invalidateQueries({ predicate: isPrivateQuery });
+    } else {
+      await this.dataLayer.persister.switchAccount(accountId);
+    }
   }
 
   private setSession(session: Session | null): void {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Types each value into the field with that label. */
 export async function fillFields(valuesByLabel: Record<string, string>): Promise<void> {
@@ -8,5 +8,5 @@ export async function fillFields(valuesByLabel: Record<string, string>): Promise
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }

@@ -7,6 +7,10 @@ from tests.factories.accounts import PASSWORD, create_auth_headers, create_user
 # A column with one of these names holds a person's data, so its table must be deleted with them.
 PERSONAL_COLUMN_NAMES = {"user_id", "email", "auth_session_id"}
 
+# Outlives the account, without its user_id, so that a refunded receipt stays refunded. The privacy
+# policy says so, and must mention any table added here.
+DETACHED_TABLE_NAMES = ["subscriptions"]
+
 
 async def delete_account(client, headers, password=PASSWORD):
     return await client.request("DELETE", "/me", json={"password": password}, headers=headers)
@@ -31,30 +35,29 @@ def list_owned_tables(tables):
     return owned_tables
 
 
-async def test_every_reference_to_a_users_data_cascades(tables):
-    owned_tables = list_owned_tables(tables)
+def list_references(tables, referenced_tables):
+    keys = [key for table in tables for key in table.foreign_keys]
+    return [key for key in keys if key.column.table in referenced_tables]
 
-    surviving_references = [
-        str(key.parent)
-        for table in tables
-        for key in table.foreign_keys
-        if key.column.table in owned_tables and key.ondelete != "CASCADE"
+
+async def test_deletion_cascades_to_every_table_with_a_users_data(tables):
+    owned_tables = list_owned_tables(tables)
+    referring_tables = {key.parent.table for key in list_references(tables, owned_tables)}
+    personal_tables = {table for table in tables if PERSONAL_COLUMN_NAMES & set(table.c.keys())}
+
+    surviving_tables = (referring_tables | personal_tables).difference(owned_tables)
+
+    assert sorted(table.name for table in surviving_tables) == DETACHED_TABLE_NAMES
+
+
+async def test_no_reference_blocks_the_deletion(tables):
+    references = list_references(tables, list_owned_tables(tables))
+
+    blocking_columns = [
+        str(key.parent) for key in references if key.ondelete not in ("CASCADE", "SET NULL")
     ]
 
-    assert len(owned_tables) > 1
-    assert surviving_references == []
-
-
-async def test_every_table_with_a_personal_column_is_owned(tables):
-    owned_tables = list_owned_tables(tables)
-
-    surviving_tables = [
-        table.name
-        for table in tables
-        if PERSONAL_COLUMN_NAMES.intersection(table.columns.keys()) and table not in owned_tables
-    ]
-
-    assert surviving_tables == []
+    assert blocking_columns == []
 
 
 async def test_deletion_leaves_no_row_of_the_user(
