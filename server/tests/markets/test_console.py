@@ -1,3 +1,5 @@
+import shutil
+
 import pytest
 
 from tests.factories.markets import create_candles
@@ -91,6 +93,15 @@ async def test_uploaded_file_is_deleted_after_the_import(console, worker, settin
     await worker.drain_outbox()
 
     assert list(settings.upload_directory.rglob("*.csv")) == []
+
+
+async def test_import_fails_when_the_worker_cannot_find_the_file(console, worker, settings):
+    response = await upload_history(console)
+    shutil.rmtree(settings.upload_directory)
+
+    await worker.drain_outbox()
+
+    assert "ya no está en el servidor" in (await read_progress_page(console, response)).text
 
 
 async def test_upload_named_after_another_symbol_is_refused(console):

@@ -81,9 +81,12 @@ async def run_candle_import(database: Database, upload_directory: Path, import_i
             await import_history(database, HistoryFile(file, instrument, zone), report_progress)
     except FileFormatError as error:
         await update_import(status=CandleImportStatus.FAILED, error_message=error.message)
+    except FileNotFoundError:
+        message = "El archivo ya no está en el servidor. Súbelo de nuevo."
+        await update_import(status=CandleImportStatus.FAILED, error_message=message)
     else:
         await update_import(status=CandleImportStatus.COMPLETED)
-    path.unlink()
+    path.unlink(missing_ok=True)
 
 
 def _check_file_name(file_name: str, symbol: str) -> None:

@@ -41,15 +41,15 @@ const CHART_OPTIONS = {
     visible: !isCompact,
     borderVisible: false,
     entireTextOnly: true,
-    scaleMargins: { top: 0.12, bottom: 0.06 },
+    // The top margin holds a level's label, and the bottom one the release markers.
+    scaleMargins: isCompact ? { top: 0.1, bottom: 0.16 } : { top: 0.07, bottom: 0.12 },
   },
   timeScale: {
     visible: !isCompact,
     borderVisible: false,
     timeVisible: true,
     barSpacing: 7,
-    rightOffset: 2,
-    tickMarkMaxCharacterLength: hourCycle === 'h12' ? 11 : 8,
+    rightOffset: 3,
   },
 };
 
@@ -75,7 +75,7 @@ export class ChartView {
     this.#chart = createChart(container, CHART_OPTIONS);
     this.#series = this.#chart.addSeries(CandlestickSeries, SERIES_OPTIONS);
     this.#series.attachPrimitive(this.levels);
-    this.#markers = new ReleaseMarkers(this.#chart, this.#series);
+    this.#markers = new ReleaseMarkers(this.#chart);
 
     this.#chart.timeScale().subscribeVisibleLogicalRangeChange((range) => {
       if (range && range.from < PRELOAD_CANDLE_COUNT) onApproachOldest();

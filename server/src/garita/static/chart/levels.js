@@ -13,6 +13,7 @@ function formatLevelPrice(price) {
 export class LevelsPrimitive {
   #levels = [];
   #series;
+  #timeScale;
   #requestUpdate;
   #views = [
     this.#createView('bottom', (context, width) => this.#drawShapes(context, width)),
@@ -38,7 +39,8 @@ export class LevelsPrimitive {
     return this.#levels.map((level) => level.text).join('. ');
   }
 
-  attached({ series, requestUpdate }) {
+  attached({ chart, series, requestUpdate }) {
+    this.#timeScale = chart.timeScale();
     this.#series = series;
     this.#requestUpdate = requestUpdate;
   }
@@ -93,10 +95,29 @@ export class LevelsPrimitive {
       const fitsInside = bottom - top >= LABEL_HEIGHT;
       const preferredY = fitsInside ? (top + bottom) / 2 : top - LABEL_HEIGHT / 2 - 1;
       const y = Math.max(preferredY, previousY + LABEL_HEIGHT);
+      const labelWidth = Math.min(context.measureText(text).width, width - 2 * GUTTER);
+      const x = this.#chooseLabelX(labelWidth, y, width);
       context.fillStyle = color;
-      context.strokeText(text, GUTTER, y, width - 2 * GUTTER);
-      context.fillText(text, GUTTER, y, width - 2 * GUTTER);
+      context.strokeText(text, x, y, labelWidth);
+      context.fillText(text, x, y, labelWidth);
       previousY = y;
     }
+  }
+
+  /** Aligns a label left, right or centre: the first where it covers the fewest candles. */
+  #chooseLabelX(labelWidth, y, paneWidth) {
+    const highPrice = this.#series.coordinateToPrice(y - LABEL_HEIGHT / 2);
+    const lowPrice = this.#series.coordinateToPrice(y + LABEL_HEIGHT / 2);
+    const candidates = [GUTTER, paneWidth - GUTTER - labelWidth, (paneWidth - labelWidth) / 2];
+    const coveredCounts = candidates.map((x) => {
+      let coveredCount = 0;
+      const lastIndex = this.#timeScale.coordinateToLogical(x + labelWidth);
+      for (let index = this.#timeScale.coordinateToLogical(x); index <= lastIndex; index++) {
+        const candle = this.#series.dataByIndex(index);
+        if (candle && candle.low <= highPrice && candle.high >= lowPrice) coveredCount++;
+      }
+      return coveredCount;
+    });
+    return candidates[coveredCounts.indexOf(Math.min(...coveredCounts))];
   }
 }

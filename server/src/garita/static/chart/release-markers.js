@@ -1,65 +1,73 @@
 import { colors } from './page-options.js';
 
-const TAP_RADIUS = 22;
-// The library draws a marker's dot and text in about this many pixels above the candle's high.
-const MARKER_HEIGHT = 32;
-const MIN_CANDLES_BETWEEN_LABELS = 8;
+const { createSeriesMarkers, LineSeries } = window.LightweightCharts;
 
-/** One marker above each candle that contains releases. */
+const TAP_RADIUS = 22;
+const MIN_CANDLES_BETWEEN_LABELS = 6;
+const LANE_VALUE = 0;
+
+// Markers attach to a series. An invisible, constant one gives them a lane below the candles.
+const LANE_OPTIONS = {
+  priceScaleId: 'releases',
+  lineVisible: false,
+  lastValueVisible: false,
+  priceLineVisible: false,
+  crosshairMarkerVisible: false,
+  autoscaleInfoProvider: () => ({
+    priceRange: { minValue: LANE_VALUE, maxValue: LANE_VALUE + 1 },
+    margins: { above: 0, below: 22 },
+  }),
+};
+
+/** One marker under each candle that contains releases. */
 export class ReleaseMarkers {
-  #chart;
-  #series;
+  #timeScale;
+  #lane;
   #plugin;
   #groups = [];
 
-  constructor(chart, series) {
-    this.#chart = chart;
-    this.#series = series;
-    this.#plugin = window.LightweightCharts.createSeriesMarkers(series);
+  constructor(chart) {
+    this.#timeScale = chart.timeScale();
+    this.#lane = chart.addSeries(LineSeries, LANE_OPTIONS);
+    this.#lane.priceScale().applyOptions({ scaleMargins: { top: 0, bottom: 0 } });
+    this.#plugin = createSeriesMarkers(this.#lane, [], { autoScale: false });
   }
 
   setReleases(releases, candles, plotTimes) {
     this.#groups = candles
       .map((candle, index) => ({
-        candle,
         index,
         releases: releases.filter(({ time }) => candle.startTime <= time && time < candle.endTime),
       }))
       .filter((group) => group.releases.length > 0);
 
-    this.#plugin.setMarkers(
-      this.#groups.map((group, groupIndex) => {
-        const nextIndex = this.#groups[groupIndex + 1]?.index ?? Infinity;
-        const hasLabelSpace = nextIndex - group.index >= MIN_CANDLES_BETWEEN_LABELS;
-        return {
-          time: plotTimes[group.index],
-          position: 'aboveBar',
-          shape: 'circle',
-          color: colors.neutral,
-          text: hasLabelSpace ? getLabel(group.releases) : '',
-        };
-      }),
-    );
+    const markers = this.#groups.map((group, groupIndex) => {
+      const nextIndex = this.#groups[groupIndex + 1]?.index ?? Infinity;
+      return {
+        time: plotTimes[group.index],
+        position: 'inBar',
+        shape: 'circle',
+        color: colors.neutral,
+        text: nextIndex - group.index >= MIN_CANDLES_BETWEEN_LABELS ? getLabel(group.releases) : '',
+      };
+    });
+    this.#lane.setData(markers.map(({ time }) => ({ time, value: LANE_VALUE })));
+    this.#plugin.setMarkers(markers);
   }
 
-  /** Returns the releases of the marker nearest to `point`, if one is within a thumb's reach. */
+  /** Returns the releases of every marker within TAP_RADIUS of `point`. */
   findReleasesAt(point) {
-    const timeScale = this.#chart.timeScale();
-    const [nearest] = this.#groups
-      .map(({ candle, index, releases }) => ({
-        releases,
-        distance: Math.hypot(
-          point.x - timeScale.logicalToCoordinate(index),
-          point.y - (this.#series.priceToCoordinate(candle.high) - MARKER_HEIGHT / 2),
-        ),
-      }))
-      .sort((first, second) => first.distance - second.distance);
-    return nearest?.distance <= TAP_RADIUS ? nearest.releases : [];
+    const laneY = this.#lane.priceToCoordinate(LANE_VALUE);
+    if (laneY === null || Math.abs(point.y - laneY) > TAP_RADIUS) return [];
+    return this.#groups
+      .filter(
+        ({ index }) => Math.abs(point.x - this.#timeScale.logicalToCoordinate(index)) <= TAP_RADIUS,
+      )
+      .flatMap((group) => group.releases);
   }
 }
 
-function getLabel([firstRelease, ...otherReleases]) {
-  return otherReleases.length
-    ? `${firstRelease.label} +${otherReleases.length}`
-    : firstRelease.label;
+function getLabel(releases) {
+  const labels = [...new Set(releases.map((release) => release.label))];
+  return labels.length > 1 ? `${labels[0]} +${labels.length - 1}` : labels[0];
 }
