@@ -131,6 +131,7 @@ def test_timeframe_detection_ignores_a_leading_weekend_gap():
         ("2024.03.11,00:00,1.1\n" + create_mt4_text("2024.03.12 00:00"), "line 1: row has only"),
         (create_mt4_text("2024.03.12 15:00", "2024.03.12 15:30"), "30 minutes apart"),
         (create_mt4_text("2024.03.12 16:00", "2024.03.12 15:00"), "line 2: .* oldest first"),
+        (create_mt4_text("2024.03.10 09:00", "2024.03.10 10:00"), "line 1: .* does not exist in"),
         (create_mt4_text("2024.03.12 01:00", "2024.03.12 05:00"), "not the start of a 4h candle"),
         (create_mt4_text("2024.03.10 00:00", "2024.03.11 00:00"), "line 1: daily candle on Sunday"),
     ],

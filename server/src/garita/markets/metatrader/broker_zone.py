@@ -23,6 +23,11 @@ class BrokerZone:
             return local_time.replace(fold=1).astimezone(UTC)
         return instant
 
+    def is_skipped(self, broker_time: datetime) -> bool:
+        """Return whether the zone's clock jumps over `broker_time` in spring."""
+        local_time = (broker_time - self.offset).replace(tzinfo=self.zone)
+        return local_time.astimezone(UTC).astimezone(self.zone) != local_time
+
 
 def parse_broker_zone(name: str) -> BrokerZone:
     if name == NEW_YORK_PLUS_7:

@@ -50,21 +50,33 @@ class HistoryFile:
 
     def read_bars(self, timeframe: Timeframe, current_time: datetime) -> Iterator[Bar]:
         """Yield the bars in ascending order; raise FileFormatError at the first invalid row."""
+        previous_row: HistoryRow | None = None
         previous_start: datetime | None = None
         for row in self._read_rows():
             bar = Bar(self._get_start_time(row, timeframe, previous_start), *row.prices)
             if violation := find_bar_violation(bar, timeframe, current_time):
                 raise FileFormatError(violation.detail, violation.message, row.line_number)
-            if previous_start is not None and bar.start_time <= previous_start:
-                raise FileFormatError(
-                    f"candle at {row.broker_time} repeats or precedes the previous {timeframe} "
-                    "candle; rows must be unique and sorted oldest first",
-                    f"la vela de {row.broker_time:%Y.%m.%d %H:%M} está repetida o fuera de orden. "
-                    "Ordena las filas de la más antigua a la más reciente, sin repetirlas.",
-                    row.line_number,
-                )
-            previous_start = bar.start_time
+            if previous_row and previous_start and bar.start_time <= previous_start:
+                raise self._create_order_error(previous_row, row)
+            previous_row, previous_start = row, bar.start_time
             yield bar
+
+    def _create_order_error(self, previous_row: HistoryRow, row: HistoryRow) -> FileFormatError:
+        if self.zone.is_skipped(previous_row.broker_time):
+            return FileFormatError(
+                f"{previous_row.broker_time} does not exist in the given time zone, whose clock "
+                "skips that hour; check the broker's zone",
+                f"la hora {previous_row.broker_time:%Y.%m.%d %H:%M} no existe en esa zona por el "
+                "cambio de horario. Revisa la zona horaria del bróker.",
+                previous_row.line_number,
+            )
+        return FileFormatError(
+            f"candle at {row.broker_time} repeats or precedes the previous one; "
+            "rows must be unique and sorted oldest first",
+            f"la vela de {row.broker_time:%Y.%m.%d %H:%M} está repetida o fuera de orden. "
+            "Ordena las filas de la más antigua a la más reciente, sin repetirlas.",
+            row.line_number,
+        )
 
     def _read_rows(self) -> Iterator[HistoryRow]:
         self.file.seek(0)
