@@ -1,5 +1,21 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext } from 'expo/config';
 
-const config: ExpoConfig = { name: 'Garita', slug: 'garita', scheme: 'garita' };
+function getApiUrl(): string {
+  const value = process.env.GARITA_API_URL;
+  if (!value || !URL.canParse(value) || new URL(value).protocol !== 'https:') {
+    throw new Error(
+      `GARITA_API_URL must be the server's https:// address, got ${JSON.stringify(value)}. ` +
+        'For development, run `npm run dev`.',
+    );
+  }
+  return value.replace(/\/+$/, '');
+}
 
-export default config;
+/** Adds the settings that differ between deployments to app.json. */
+export default function createConfig({ config }: ConfigContext): ConfigContext['config'] {
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+    extra: { ...config.extra, apiUrl: getApiUrl() },
+  };
+}

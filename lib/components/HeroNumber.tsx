@@ -13,7 +13,7 @@ interface HeroNumberProps {
   value: string;
   /** Muted text after the value, such as "%" or " lotes". */
   unit?: string;
-  /** Sets the decimals like the unit, as in a price. */
+  /** For a live price: sets the decimals like the unit, and keeps the digits' width constant. */
   muteDecimals?: boolean;
   size?: keyof typeof SIZES;
   color?: ColorName;
@@ -29,7 +29,13 @@ export function HeroNumber({
   const splitIndex = muteDecimals && value.includes('.') ? value.lastIndexOf('.') : value.length;
   const suffix = value.slice(splitIndex) + unit;
   return (
-    <Text variant={SIZES[size].value} color={color} tabular numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant={SIZES[size].value}
+      color={color}
+      tabular={muteDecimals}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {value.slice(0, splitIndex)}
       {suffix ? (
         // Nested text with a line height of its own would clip the value on Android.
