@@ -36,6 +36,16 @@ async def test_unknown_email_answers_like_a_wrong_password(sign_in, user):
     assert unknown_email_response.content == wrong_password_response.content
 
 
+async def test_response_with_a_token_is_not_cacheable(sign_in, user):
+    assert "no-store" in (await sign_in()).headers["Cache-Control"]
+
+
+async def test_authenticated_response_is_not_cacheable(client, headers):
+    response = await client.get("/me/bookmarks", headers=headers)
+
+    assert "no-store" in response.headers["Cache-Control"]
+
+
 async def test_request_without_a_token_is_unauthorized(client):
     assert (await client.get("/me")).status_code == 401
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Response
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
 
 from garita.accounts.api_keys import find_api_key
@@ -18,10 +18,19 @@ BearerCredentials = Annotated[
 ApiKeySecret = Annotated[str | None, Depends(APIKeyHeader(name="X-API-Key", auto_error=False))]
 
 
+async def forbid_caching(response: Response) -> None:
+    """Keep the response out of the phone's HTTP cache, which a sign-out does not clear."""
+    response.headers["Cache-Control"] = "private, no-store"
+
+
 @register_access_rule
 async def require_auth_session(
-    credentials: BearerCredentials, session: DatabaseSession, settings: AppSettings
+    credentials: BearerCredentials,
+    session: DatabaseSession,
+    settings: AppSettings,
+    response: Response,
 ) -> AuthSession:
+    await forbid_caching(response)
     if credentials is None:
         raise UnauthorizedError("the Authorization header must hold a bearer token")
     auth_session = await find_auth_session(session, settings, credentials.credentials)
@@ -42,12 +51,15 @@ async def require_user(auth_session: CurrentAuthSession) -> User:
 
 @register_access_rule
 async def find_user(
-    credentials: BearerCredentials, session: DatabaseSession, settings: AppSettings
+    credentials: BearerCredentials,
+    session: DatabaseSession,
+    settings: AppSettings,
+    response: Response,
 ) -> User | None:
     """Allow guests. A token that is present must still be valid."""
     if credentials is None:
         return None
-    return (await require_auth_session(credentials, session, settings)).user
+    return (await require_auth_session(credentials, session, settings, response)).user
 
 
 @register_access_rule

@@ -1,6 +1,6 @@
 import click
 
-from garita.accounts.service import create_editor
+from garita.accounts.service import create_editor, revoke_editor
 from garita.core.commands import run_with_database
 from garita.core.database import Database
 
@@ -19,4 +19,17 @@ def create_editor_command(email: str, password: str) -> None:
     click.echo(f"{email} is an editor.")
 
 
-COMMANDS = [create_editor_command]
+@click.command("revoke-editor")
+@click.argument("email")
+def revoke_editor_command(email: str) -> None:
+    """Take console access away from EMAIL, keeping the account."""
+
+    async def store_reader(database: Database) -> None:
+        async with database.begin() as session:
+            await revoke_editor(session, email)
+
+    run_with_database(store_reader)
+    click.echo(f"{email} is no longer an editor.")
+
+
+COMMANDS = [create_editor_command, revoke_editor_command]

@@ -1,7 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from garita.accounts import pages, password_reset, service
-from garita.accounts.access import CurrentAuthSession, CurrentUser
+from garita.accounts.access import CurrentAuthSession, CurrentUser, forbid_caching
 from garita.accounts.auth_sessions import create_session_token, revoke_auth_session
 from garita.accounts.dependencies import ConfiguredMailer
 from garita.accounts.models import User
@@ -21,7 +21,7 @@ from garita.core.database import Database
 from garita.core.dependencies import AppDatabase, AppSettings, ClientAddress, DatabaseSession
 from garita.core.settings import Settings
 
-router = APIRouter(tags=["accounts"])
+router = APIRouter(tags=["accounts"], dependencies=[Depends(forbid_caching)])
 router.include_router(pages.router)
 
 

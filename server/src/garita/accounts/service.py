@@ -15,7 +15,7 @@ from garita.accounts.errors import InvalidCredentialsError, InvalidFieldError
 from garita.accounts.models import AuthSession, ResetCode, User
 from garita.accounts.passwords import hash_password, verify_password
 from garita.core.database import Database
-from garita.core.errors import ConflictError
+from garita.core.errors import ConflictError, NotFoundError
 from garita.core.rate_limits import enforce_rate_limit, reset_rate_limit
 from garita.core.settings import Settings
 
@@ -152,6 +152,14 @@ async def create_editor(session: AsyncSession, *, email: str, password: str) -> 
     user.is_editor = True
     await session.flush()
     return user
+
+
+async def revoke_editor(session: AsyncSession, email: str) -> None:
+    """Take console access away. The account remains a reader's."""
+    user = await find_user_by_email(session, email)
+    if user is None or not user.is_editor:
+        raise NotFoundError(f"no editor has the email {email!r}")
+    user.is_editor = False
 
 
 def _normalize_display_name(display_name: str | None) -> str | None:
