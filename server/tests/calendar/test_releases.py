@@ -131,7 +131,7 @@ async def test_actual_far_from_consensus_requires_confirmation(session):
     with pytest.raises(ConfirmationRequiredError) as raised:
         await release(session, event, "4")
 
-    assert raised.value.fields == {str(event.id): "4% está lejos del consenso de 0.3%."}
+    assert raised.value.messages_by_event_id == {event.id: "4% está lejos del consenso de 0.3%."}
 
 
 async def test_confirmed_actual_far_from_consensus_is_released(session):
@@ -156,7 +156,7 @@ async def test_one_invalid_actual_releases_no_row(session):
     with pytest.raises(InvalidInputError) as raised:
         await release_events(session, results, AUTHOR)
 
-    assert list(raised.value.fields) == [str(invalid_event.id)]
+    assert list(raised.value.messages_by_event_id) == [invalid_event.id]
     assert valid_event.actual is None
 
 

@@ -34,9 +34,25 @@ class EventResult(NamedTuple):
     summary: str | None = None
 
 
-class ConfirmationRequiredError(InvalidInputError):
+class RejectedResultsError(InvalidInputError):
+    """Holds the cause for each event whose result was rejected."""
+
+    code = "invalid_result"
+    message = "No se publicó nada. Revisa los campos marcados."
+
+    def __init__(self, errors: Mapping[EconomicEvent, DomainError]) -> None:
+        super().__init__(
+            "; ".join(
+                f"event {event.id} ({event.indicator.source_title}): {error.detail}"
+                for event, error in errors.items()
+            )
+        )
+        self.messages_by_event_id = {event.id: error.message for event, error in errors.items()}
+
+
+class ConfirmationRequiredError(RejectedResultsError):
     code = "confirmation_required"
-    message = "Revisa el dato antes de publicarlo."
+    message = "Todavía no se publicó nada. Corrige el dato o, si es correcto, confírmalo."
 
 
 async def release_events(
@@ -46,10 +62,7 @@ async def release_events(
     *,
     is_confirmed: bool = False,
 ) -> list[EconomicEvent]:
-    """Apply all of results or none, and return their events, the leading row first.
-
-    The fields of a raised error are keyed by event id.
-    """
+    """Apply all of results or none, and return their events, the leading row first."""
     events = await lock_events(session, results.keys())
     new_results = _normalize_results(events, results)
     if not is_confirmed:
@@ -85,7 +98,7 @@ def _normalize_results(
             )
         new_results[event] = result
     if errors:
-        raise _combine_errors(InvalidInputError, errors)
+        raise RejectedResultsError(errors)
     return new_results
 
 
@@ -109,7 +122,7 @@ def _require_plausible_results(new_results: Mapping[EconomicEvent, EventResult])
     for event, (actual, _summary) in new_results.items():
         is_new_actual = actual != event.actual
         if event.datetime_utc - get_current_time() > MAX_UNCONFIRMED_ADVANCE:
-            errors[event] = ConfirmationRequiredError(
+            errors[event] = InvalidInputError(
                 f"the event is not due until {event.datetime_utc.isoformat()}",
                 message=f"Aún no es la hora: sale el {format_schedule(event.schedule)}.",
             )
@@ -119,25 +132,14 @@ def _require_plausible_results(new_results: Mapping[EconomicEvent, EventResult])
             and is_far_from_consensus(actual, event.consensus, event.previous)
         ):
             reference_name = "consenso" if event.consensus else "dato anterior"
-            errors[event] = ConfirmationRequiredError(
+            errors[event] = InvalidInputError(
                 f"actual {actual} is far from consensus {event.consensus} "
                 f"(previous {event.previous})",
                 message=f"{actual} está lejos del {reference_name} de "
                 f"{event.consensus or event.previous}.",
             )
     if errors:
-        raise _combine_errors(ConfirmationRequiredError, errors)
-
-
-def _combine_errors(
-    error_class: type[DomainError], errors: Mapping[EconomicEvent, DomainError]
-) -> DomainError:
-    return error_class(
-        "; ".join(
-            f"{event.indicator.source_title}: {error.detail}" for event, error in errors.items()
-        ),
-        fields={str(event.id): error.message for event, error in errors.items()},
-    )
+        raise ConfirmationRequiredError(errors)
 
 
 def _apply_result(

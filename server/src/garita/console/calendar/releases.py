@@ -12,7 +12,12 @@ from starlette.responses import RedirectResponse, Response
 
 from garita.calendar import service
 from garita.calendar.models import MAX_SUMMARY_LENGTH, EconomicEvent, EventStatus
-from garita.calendar.releases import ConfirmationRequiredError, EventResult, release_events
+from garita.calendar.releases import (
+    ConfirmationRequiredError,
+    EventResult,
+    RejectedResultsError,
+    release_events,
+)
 from garita.calendar.schedule import EventTiming
 from garita.console.calendar.labels import TEMPLATE_HELPERS
 from garita.console.context import begin_session, get_editor
@@ -80,6 +85,7 @@ class ReleasePage(ConsolePage):
         async with begin_session(request) as session:
             changes = await service.list_changes(session, [event.id for event in events])
         needs_confirmation = isinstance(error, ConfirmationRequiredError)
+        row_errors = error.messages_by_event_id if isinstance(error, RejectedResultsError) else {}
         return await self.render_page(
             request,
             "calendar/release_form.html",
@@ -87,7 +93,8 @@ class ReleasePage(ConsolePage):
             events=events,
             results=results,
             error=error,
-            focused_event=_find_focused_event(events, error),
+            row_errors=row_errors,
+            focused_event=_find_focused_event(events, row_errors),
             confirmed_results=_serialize_results(results) if needs_confirmation else "",
             changes=changes,
             max_summary_length=MAX_SUMMARY_LENGTH,
@@ -131,7 +138,7 @@ def _find_due_group(groups: list[EventGroup], now: datetime) -> EventGroup | Non
     return min(pending_groups, key=lambda group: abs(group[0].datetime_utc - now), default=None)
 
 
-def _find_focused_event(events: EventGroup, error: DomainError | None) -> EconomicEvent:
-    rejected_events = [event for event in events if error and str(event.id) in error.fields]
+def _find_focused_event(events: EventGroup, row_errors: dict[UUID, str]) -> EconomicEvent:
+    rejected_events = [event for event in events if event.id in row_errors]
     pending_events = [event for event in events if not event.is_released]
     return (rejected_events or pending_events or events)[0]

@@ -13,7 +13,7 @@
          value="{{ results[event.id][name] if results else '' }}"
          {% if is_main %}
            tabindex="1" {{ "autofocus" if event is sameas focused_event }}
-           {% if error and event.id | string in error.fields %}aria-invalid="true" aria-describedby="error-{{ event.id }}"{% endif %}
+           {% if event.id in row_errors %}aria-invalid="true" aria-describedby="error-{{ event.id }}"{% endif %}
          {% endif %}
          {{ kwargs | xmlattr }}>
 {%- endmacro %}
@@ -22,10 +22,8 @@
   <form class="release-form" method="post" data-warn-unsaved>
     {{ csrf_input(request) }}
     <input type="hidden" name="confirmed_results" value="{{ confirmed_results }}">
-    {% if confirmed_results %}
-      <p class="notice notice-warning" role="alert">Todavía no se publicó nada. Corrige el dato o, si es correcto, confírmalo.</p>
-    {% elif error %}
-      <p class="notice notice-danger" role="alert">{{ "No se publicó nada. Revisa los campos marcados." if error.fields else error.message }}</p>
+    {% if error %}
+      <p class="notice {{ 'notice-warning' if confirmed_results else 'notice-danger' }}" role="alert">{{ error.message }}</p>
     {% endif %}
 
     {% for event in events %}
@@ -45,8 +43,8 @@
         <div class="release-summary">
           {{ result_input(event, "summary", "Resumen", not has_figure, maxlength=max_summary_length,
                           placeholder=event.summary or ("Resumen de una línea (opcional)" if has_figure else "Resumen de una línea")) }}
-          {% if error and event.id | string in error.fields %}
-            <p class="field-error" id="error-{{ event.id }}">{{ error.fields[event.id | string] }}</p>
+          {% if event.id in row_errors %}
+            <p class="field-error" id="error-{{ event.id }}">{{ row_errors[event.id] }}</p>
           {% endif %}
         </div>
       </div>
