@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from garita.calendar.audit import record_change
 from garita.calendar.figures import are_figures_equal
 from garita.calendar.models import ChangeKind, EconomicEvent, EventStatus, Indicator
-from garita.calendar.reminders.service import notify_event_moved
+from garita.calendar.reminders.service import notify_event_cancelled, notify_event_moved
 from garita.calendar.schedule import Schedule, format_schedule, get_source_week
 from garita.calendar.service import lock_events
 from garita.calendar.updates import publish_calendar_change
@@ -123,6 +123,7 @@ async def cancel_event(session: AsyncSession, event_id: UUID, author: str) -> No
     if event.status == EventStatus.SCHEDULED:
         event.status = EventStatus.CANCELLED
         record_change(session, event, ChangeKind.CANCELLED, author)
+        await notify_event_cancelled(session, event)
         await publish_calendar_change(session)
 
 
