@@ -1,0 +1,68 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { toDate } from '@/lib/format/dates';
+
+import { getEventDay, hasExactTime, type CalendarEvent } from './calendar-event';
+import { getDayKey, getWeekStart, listWeekDays } from './week';
+
+/** The list opens with this many rows above the current time, which hold the latest releases. */
+const ROWS_ABOVE_NOW = 2;
+
+export type AgendaItem = { key: string; day: Date } & (
+  | { type: 'day' }
+  | { type: 'now' }
+  | { type: 'no-events' }
+  | { type: 'event'; event: CalendarEvent }
+);
+
+export function selectWeekEvents(events: CalendarEvent[], weekStart: Date): CalendarEvent[] {
+  return events.filter((event) => isSameDay(getWeekStart(getEventDay(event)), weekStart));
+}
+
+/** Lists each day of the week with its events, those without a time first, and the "now" line. */
+export function buildAgendaItems(events: CalendarEvent[], weekStart: Date, now: Date): AgendaItem[] {
+  return listWeekDays(weekStart).flatMap((day) => {
+    const dayEvents = events.filter((event) => isSameDay(getEventDay(event), day));
+    return buildDayItems(dayEvents, day, now);
+  });
+}
+
+function buildDayItems(events: CalendarEvent[], day: Date, now: Date): AgendaItem[] {
+  const dayKey = getDayKey(day);
+  const header: AgendaItem = { type: 'day', key: dayKey, day };
+  if (events.length === 0) {
+    return [header, { type: 'no-events', key: `${dayKey}-empty`, day }];
+  }
+
+  const createItem = (event: CalendarEvent): AgendaItem => ({
+    type: 'event',
+    key: event.id,
+    day,
+    event,
+  });
+  const timedEvents = events.filter(hasExactTime);
+  const nowItems: AgendaItem[] = isSameDay(day, now) ? [{ type: 'now', key: 'now', day }] : [];
+  return [
+    header,
+    ...events.filter((event) => !hasExactTime(event)).map(createItem),
+    ...timedEvents.filter((event) => toDate(event.datetimeUtc) <= now).map(createItem),
+    ...nowItems,
+    ...timedEvents.filter((event) => toDate(event.datetimeUtc) > now).map(createItem),
+  ];
+}
+
+export function findDayIndex(items: AgendaItem[], day: Date): number {
+  return items.findIndex((item) => isSameDay(item.day, day));
+}
+
+/** The row at the top when the list opens: at the focused event, at today, or the first. */
+export function findInitialIndex(items: AgendaItem[], now: Date, focusedEventId?: string): number {
+  const focusedIndex = items.findIndex((item) => item.key === focusedEventId);
+  if (focusedIndex >= 0) {
+    return items[focusedIndex - 1]?.type === 'event' ? focusedIndex : focusedIndex - 1;
+  }
+  const nowIndex = items.findIndex((item) => item.type === 'now');
+  const todayIndex = findDayIndex(items, now);
+  const latestIndex = nowIndex - ROWS_ABOVE_NOW;
+  return Math.max(0, latestIndex > todayIndex + 1 ? latestIndex : todayIndex);
+}

@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { getEventDay } from './calendar-event';
+import { invalidateCalendar, useEventQuery } from './calendar-queries';
+import { getWeekStart } from './week';
+
+/**
+ * Decides which week the Calendar shows. A link's `eventId` focuses that event until the reader
+ * navigates; `openedAt` differs on each tap of a push, so the same event can be focused again.
+ */
+export function useAgendaPosition(now: Date) {
+  const queryClient = useQueryClient();
+  const { eventId, openedAt } = useLocalSearchParams<{ eventId?: string; openedAt?: string }>();
+  const linkKey = `${eventId}/${openedAt}`;
+
+  // `weekStart` is undefined for the current week, which then follows the clock.
+  const [choice, setChoice] = useState<{ linkKey: string; count: number; weekStart?: Date }>();
+  const currentChoice = choice?.linkKey === linkKey ? choice : undefined;
+  const focusedEventId = currentChoice ? undefined : eventId;
+  const focusQuery = useEventQuery(focusedEventId);
+  const focusedEvent = focusQuery.data?.event;
+
+  // A push announces an actual that even a copy from seconds ago lacks.
+  useEffect(() => {
+    if (eventId) void invalidateCalendar(queryClient);
+  }, [eventId, openedAt, queryClient]);
+
+  return {
+    weekStart:
+      currentChoice?.weekStart ?? getWeekStart(focusedEvent ? getEventDay(focusedEvent) : now),
+    focusedEvent,
+    isFocusUnavailable: Boolean(focusedEventId && !focusedEvent && focusQuery.error),
+    /** Changes whenever the list must return to its initial row. */
+    positionKey: [linkKey, currentChoice?.count, focusedEvent?.datetimeUtc].join('/'),
+    showWeek: (weekStart?: Date) =>
+      setChoice({ linkKey, count: (choice?.count ?? 0) + 1, weekStart }),
+  };
+}
