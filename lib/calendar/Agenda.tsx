@@ -22,7 +22,12 @@ import {
   type AgendaItem,
 } from './agenda-items';
 import { AgendaList, type AgendaListRef } from './AgendaList';
-import { matchesFilter, NO_FILTER, useCalendarFilter, type CalendarFilter } from './calendar-filter';
+import {
+  matchesFilter,
+  NO_FILTER,
+  useCalendarFilter,
+  type CalendarFilter,
+} from './calendar-filter';
 import { useWeekQuery } from './calendar-queries';
 import { AgendaSkeleton } from './CalendarSkeletons';
 import { DayStrip } from './DayStrip';

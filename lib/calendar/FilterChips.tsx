@@ -23,7 +23,11 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
   const closeSheet = () => setOpenSheet(undefined);
 
   const importanceOptions = {
-    1: { chip: t`Importancia`, title: t`Todos los eventos`, subtitle: t`También los datos menores` },
+    1: {
+      chip: t`Importancia`,
+      title: t`Todos los eventos`,
+      subtitle: t`También los datos menores`,
+    },
     2: { chip: t`Importancia 2+`, title: t`Media y alta`, subtitle: t`Pueden mover una moneda` },
     3: { chip: t`Importancia 3`, title: t`Solo alta`, subtitle: t`Los que más mueven el mercado` },
   };

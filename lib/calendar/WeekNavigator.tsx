@@ -24,7 +24,12 @@ export function WeekNavigator({ weekStart, now, onChange }: WeekNavigatorProps) 
 
   return (
     <View style={styles.row}>
-      <Text variant="bodyStrong" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        variant="bodyStrong"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {isCurrentWeek ? t`Esta semana` : range}
         {isCurrentWeek && <Text color="textTertiary">{` · ${range}`}</Text>}
       </Text>

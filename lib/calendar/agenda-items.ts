@@ -20,7 +20,11 @@ export function selectWeekEvents(events: CalendarEvent[], weekStart: Date): Cale
 }
 
 /** Lists each day of the week with its events, those without a time first, and the "now" line. */
-export function buildAgendaItems(events: CalendarEvent[], weekStart: Date, now: Date): AgendaItem[] {
+export function buildAgendaItems(
+  events: CalendarEvent[],
+  weekStart: Date,
+  now: Date,
+): AgendaItem[] {
   return listWeekDays(weekStart).flatMap((day) => {
     const dayEvents = events.filter((event) => isSameDay(getEventDay(event), day));
     return buildDayItems(dayEvents, day, now);

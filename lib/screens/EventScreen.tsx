@@ -85,7 +85,7 @@ function EventContent({ detail }: { detail: EventDetail }) {
         </View>
       ) : null}
       <ReleaseHistory releases={earlierReleases} />
-      {earlierReleases.length > 0 && <GoldReactions eventId={event.id} />}
+      <GoldReactions eventId={event.id} />
       <Disclaimer />
     </>
   );

@@ -36,7 +36,8 @@ export function serveEvents(events: CalendarEvent[], server = new FakeServer()):
   return server
     .on('get', '/calendar/events', ({ query }) => ({
       items: events.filter(
-        ({ datetimeUtc }) => datetimeUtc >= query.startTime && datetimeUtc < query.endTime,
+        ({ datetimeUtc }) =>
+          datetimeUtc >= String(query.startTime) && datetimeUtc < String(query.endTime),
       ),
     }))
     .on('get', '/calendar/events/{id}', ({ path }) => {

@@ -81,7 +81,9 @@ def test_read_rows_leaves_the_file_open():
     delimiter=st.sampled_from(["\t", ";", ","]),
 )
 def test_read_rows_returns_the_rows_that_csv_writer_wrote(rows, delimiter):
+    # Without a header, "x,a;b,a;b,a;b" has four cells under either delimiter.
+    table = [["Title", "Country", "Forecast", "Previous"], *rows]
     output = io.StringIO()
-    csv.writer(output, delimiter=delimiter).writerows(rows)
+    csv.writer(output, delimiter=delimiter).writerows(table)
 
-    assert read_cells(output.getvalue().encode(), min_column_count=4) == rows
+    assert read_cells(output.getvalue().encode(), min_column_count=4) == table
