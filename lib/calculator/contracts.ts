@@ -1,23 +1,6 @@
-export interface Contract {
-  symbol: string;
-  baseCurrency: string;
-  quoteCurrency: string;
-  pipSize: string;
-  /** Units of the base currency, or troy ounces, in one standard lot. */
-  contractSize: string;
-  priceDecimals: number;
-}
-
-const GOLD: Contract = {
-  symbol: 'XAUUSD',
-  baseCurrency: 'XAU',
-  quoteCurrency: 'USD',
-  pipSize: '0.10',
-  contractSize: '100',
-  priceDecimals: 2,
-};
-
-const CURRENCY_PAIRS = [
+/** The app holds its contracts itself, so that the calculator works before it has been online. */
+export const SYMBOLS = [
+  'XAUUSD',
   'EURUSD',
   'GBPUSD',
   'AUDUSD',
@@ -37,30 +20,38 @@ const CURRENCY_PAIRS = [
   'AUDJPY',
   'CADJPY',
   'CHFJPY',
-];
+] as const;
 
-function createPairContract(symbol: string): Contract {
-  const quoteCurrency = symbol.slice(3);
-  const isYenPair = quoteCurrency === 'JPY';
-  return {
-    symbol,
-    baseCurrency: symbol.slice(0, 3),
-    quoteCurrency,
-    pipSize: isYenPair ? '0.01' : '0.0001',
-    contractSize: '100000',
-    priceDecimals: isYenPair ? 3 : 5,
-  };
+export type ContractSymbol = (typeof SYMBOLS)[number];
+
+export interface Contract {
+  symbol: ContractSymbol;
+  baseCurrency: string;
+  quoteCurrency: string;
+  pipSize: string;
+  /** Units of the base currency, or troy ounces, in one standard lot. */
+  contractSize: string;
+  priceDecimals: number;
 }
 
-/** The app holds these itself so that the calculator works before it has ever been online. */
-export const CONTRACTS = [GOLD, ...CURRENCY_PAIRS.map(createPairContract)];
+export function isContractSymbol(symbol: string): symbol is ContractSymbol {
+  return SYMBOLS.some((contractSymbol) => contractSymbol === symbol);
+}
 
-export function findContract(symbol: string): Contract | undefined {
-  return CONTRACTS.find((contract) => contract.symbol === symbol);
+export function getContract(symbol: ContractSymbol): Contract {
+  const pair = { symbol, baseCurrency: symbol.slice(0, 3), quoteCurrency: symbol.slice(3) };
+  if (symbol === 'XAUUSD') {
+    return { ...pair, pipSize: '0.10', contractSize: '100', priceDecimals: 2 };
+  }
+  if (pair.quoteCurrency === 'JPY') {
+    return { ...pair, pipSize: '0.01', contractSize: '100000', priceDecimals: 3 };
+  }
+  return { ...pair, pipSize: '0.0001', contractSize: '100000', priceDecimals: 5 };
 }
 
 /** Returns the pair that converts the contract's quote currency to USD, or null for USD itself. */
 export function getConversionSymbol({ quoteCurrency }: Contract): string | null {
   if (quoteCurrency === 'USD') return null;
-  return findContract(`${quoteCurrency}USD`)?.symbol ?? `USD${quoteCurrency}`;
+  const directSymbol = `${quoteCurrency}USD`;
+  return isContractSymbol(directSymbol) ? directSymbol : `USD${quoteCurrency}`;
 }

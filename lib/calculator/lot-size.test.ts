@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 
-import { CONTRACTS, findContract, getConversionSymbol } from './contracts';
+import { getContract, getConversionSymbol, SYMBOLS } from './contracts';
 import { calculateLotSize, calculateStopPips } from './lot-size';
 
 const PRICES = { USDJPY: '150', GBPUSD: '1.25', USDMXN: '18.50' };
@@ -76,7 +76,7 @@ describe('calculateLotSize', () => {
 
     fc.assert(
       fc.property(
-        fc.constantFrom(...CONTRACTS),
+        fc.constantFrom(...SYMBOLS).map(getContract),
         createDecimals(1, 100_000_000, '0.01'),
         createDecimals(10, 1000, '0.01'),
         createDecimals(10, 50_000, '0.1'),
@@ -112,6 +112,6 @@ describe('calculateStopPips', () => {
     ['USDJPY', '150.25', '149.75', '50'],
     ['XAUUSD', '2684.30', '2679.30', '50'],
   ])('%s from %s to %s is %s pips', (symbol, entryPrice, stopPrice, expectedPips) => {
-    expect(calculateStopPips(entryPrice, stopPrice, findContract(symbol)!)).toBe(expectedPips);
+    expect(calculateStopPips(entryPrice, stopPrice, getContract(symbol))).toBe(expectedPips);
   });
 });

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { type Contract, findContract, getConversionSymbol } from './contracts';
+import { type Contract, getContract, getConversionSymbol, isContractSymbol } from './contracts';
 
 /** Amounts are decimal strings. The account currency is USD. */
 export interface CalculatorInput {
@@ -59,12 +59,12 @@ export function calculateLotSize(
   input: CalculatorInput,
   pricesBySymbol: PricesBySymbol,
 ): LotSizeResult {
-  const contract = findContract(input.instrument);
-  if (!contract) return { status: 'invalid_input', field: 'instrument' };
+  if (!isContractSymbol(input.instrument)) return { status: 'invalid_input', field: 'instrument' };
   const numericFields = ['balance', 'riskPct', 'stopPips'] as const;
   const invalidField = numericFields.find((field) => !isInRange(field, input[field]));
   if (invalidField) return { status: 'invalid_input', field: invalidField };
 
+  const contract = getContract(input.instrument);
   const missingSymbol = findMissingRate(contract, pricesBySymbol);
   if (missingSymbol) return { status: 'missing_rate', symbol: missingSymbol };
 

@@ -1,0 +1,1 @@
+export { ToolsScreen as default } from '@/lib/screens/ToolsScreen';

@@ -1,0 +1,1 @@
+export { FedScreen as default } from '@/lib/markets/fed/FedScreen';

@@ -1,0 +1,1 @@
+export { SentimentScreen as default } from '@/lib/markets/sentiment/SentimentScreen';

@@ -1,0 +1,97 @@
+import { useLingui } from '@lingui/react/macro';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/lib/components/Chip';
+import { ChipRow } from '@/lib/components/ChipRow';
+import { SegmentedTabs } from '@/lib/components/SegmentedTabs';
+import { Text } from '@/lib/components/Text';
+import { TextField, type TextFieldProps } from '@/lib/components/TextField';
+import { formatNumber } from '@/lib/format/numbers';
+import { spacing } from '@/lib/theme/tokens';
+
+import type { TextFieldName } from './calculator-form';
+import { InstrumentField } from './InstrumentField';
+import type { Calculator } from './use-calculator';
+
+const RISK_PRESETS = ['0.5', '1', '2'];
+const MAX_TEXT_LENGTH = 20;
+
+export function CalculatorFields({ calculator }: { calculator: Calculator }) {
+  const { t } = useLingui();
+  const { form, updateForm, fields } = calculator;
+
+  function bindField(name: TextFieldName): Omit<TextFieldProps, 'label'> {
+    return {
+      value: form[name],
+      onChangeText: (text) => updateForm({ [name]: text }),
+      error: fields[name].error,
+      inputMode: 'decimal',
+      returnKeyType: 'done',
+      maxLength: MAX_TEXT_LENGTH,
+      selectTextOnFocus: true,
+      style: styles.field,
+    };
+  }
+
+  const stopDistance = fields.stopPips.value && formatNumber(fields.stopPips.value, 0, 1);
+  return (
+    <View style={styles.fields}>
+      <InstrumentField
+        contract={calculator.contract}
+        pricesBySymbol={calculator.pricesBySymbol}
+        onChange={(instrument) => updateForm({ instrument, entryPrice: '', stopPrice: '' })}
+      />
+      <View style={styles.row}>
+        <TextField label={t`Balance`} suffix="USD" {...bindField('balance')} />
+        <TextField label={t`Riesgo`} suffix="%" {...bindField('riskPct')} />
+      </View>
+      <View>
+        <ChipRow wrap>
+          {RISK_PRESETS.map((riskPct) => (
+            <Chip
+              key={riskPct}
+              label={`${riskPct}%`}
+              accessibilityLabel={t`Arriesgar ${riskPct}%`}
+              selected={fields.riskPct.value === riskPct}
+              onPress={() => updateForm({ riskPct })}
+            />
+          ))}
+        </ChipRow>
+        <SegmentedTabs
+          inline
+          options={[
+            { value: 'pips', label: t`Stop en pips` },
+            { value: 'prices', label: t`Por precio` },
+          ]}
+          value={form.stopMode}
+          onChange={(stopMode) => updateForm({ stopMode })}
+        />
+      </View>
+      {form.stopMode === 'pips' ? (
+        <View style={styles.row}>
+          <TextField label={t`Stop`} suffix={t`pips`} {...bindField('stopPips')} />
+        </View>
+      ) : (
+        <>
+          <View style={styles.row}>
+            <TextField label={t`Entrada`} {...bindField('entryPrice')} />
+            <TextField label={t`Stop`} {...bindField('stopPrice')} />
+          </View>
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color={fields.stopPips.error ? 'negative' : 'textSecondary'}
+          >
+            {stopDistance ? t`Distancia: ${stopDistance} pips` : fields.stopPips.error}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});

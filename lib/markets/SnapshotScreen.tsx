@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { EmptyState } from '@/lib/components/EmptyState';
+import { IconButton } from '@/lib/components/IconButton';
+import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { QueryState } from '@/lib/components/QueryState';
+import { ScrollScreen } from '@/lib/components/ScrollScreen';
+import { Sheet } from '@/lib/components/Sheet';
+import { StackHeader } from '@/lib/components/StackHeader';
+import { Text } from '@/lib/components/Text';
+import { formatRelativeDateTime } from '@/lib/format/dates';
+import { useCurrentTime } from '@/lib/format/use-current-time';
+import { spacing } from '@/lib/theme/tokens';
+
+interface SnapshotScreenProps<Snapshot> {
+  title: string;
+  query: UseQueryResult<Snapshot | null>;
+  skeleton: ReactNode;
+  /** The content of the sheet that the header's button opens. */
+  explanation: ReactNode;
+  children: (snapshot: Snapshot, now: Date) => ReactNode;
+}
+
+/** The frame and the states that the Fed monitor and the sentiment index share. */
+export function SnapshotScreen<Snapshot extends { updatedAt: string }>({
+  title,
+  query,
+  skeleton,
+  explanation,
+  children,
+}: SnapshotScreenProps<Snapshot>) {
+  const { t } = useLingui();
+  const now = useCurrentTime();
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+
+  function renderSnapshot(snapshot: Snapshot | null) {
+    if (!snapshot) {
+      return (
+        <EmptyState
+          illustration="chart"
+          title={t`Todavía no hay datos`}
+          message={t`La primera lectura aparecerá aquí en cuanto se publique.`}
+          action={{ label: t`Qué es esto`, onPress: () => setIsExplanationOpen(true) }}
+        />
+      );
+    }
+    const updateTime = formatRelativeDateTime(snapshot.updatedAt, now);
+    return (
+      <>
+        {children(snapshot, now)}
+        <Text variant="caption" color="textTertiary">
+          {t`Actualizado ${updateTime}`}
+        </Text>
+      </>
+    );
+  }
+
+  const header = (
+    <>
+      <StackHeader
+        title={title}
+        actions={
+          <IconButton
+            icon="info"
+            label={t`Explicación`}
+            onPress={() => setIsExplanationOpen(true)}
+          />
+        }
+      />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+    </>
+  );
+  return (
+    <ScrollScreen header={header} onRefresh={query.refetch} contentStyle={{ gap: spacing.xxl }}>
+      <QueryState query={query} skeleton={skeleton}>
+        {renderSnapshot}
+      </QueryState>
+      <Sheet visible={isExplanationOpen} title={title} onClose={() => setIsExplanationOpen(false)}>
+        {explanation}
+      </Sheet>
+    </ScrollScreen>
+  );
+}
