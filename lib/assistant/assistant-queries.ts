@@ -88,7 +88,10 @@ export function useDeleteConversationMutation() {
     },
     onSuccess: async (_, conversationId) => {
       await queryClient.cancelQueries({ queryKey: CONVERSATION_LIST_KEY });
-      queryClient.removeQueries({ queryKey: createConversationKey(conversationId) });
+      // A chat that still shows the conversation refetches it, finds it gone and starts afresh.
+      const queryKey = createConversationKey(conversationId);
+      void queryClient.resetQueries({ queryKey });
+      queryClient.removeQueries({ queryKey, type: 'inactive' });
       queryClient.setQueryData<InfiniteData<{ items: ConversationSummary[] }>>(
         CONVERSATION_LIST_KEY,
         (data) =>

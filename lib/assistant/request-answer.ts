@@ -1,5 +1,5 @@
 import type { ApiClient } from '@/lib/api/api-client';
-import { ApiError, getErrorMessage } from '@/lib/api/api-error';
+import { getErrorMessage, hasErrorCode } from '@/lib/api/api-error';
 import type { Schemas } from '@/lib/api/api-types';
 
 import type { Answer } from './exchange';
@@ -32,7 +32,7 @@ export async function requestAnswer(
         finalAnswer = { status: 'done', id: answerId, text: streamedText.getText() };
         break;
       case 'error':
-        finalAnswer = { status: 'failed', errorCode: event.code, errorMessage: event.message };
+        finalAnswer = { status: 'failed', errorMessage: event.message };
         break;
     }
   }
@@ -40,8 +40,7 @@ export async function requestAnswer(
   try {
     await api.streamEvents('/assistant/messages', { body, onEvent: handleEvent });
   } catch (error) {
-    const errorCode = error instanceof ApiError ? error.code : undefined;
-    finalAnswer ??= { status: 'failed', errorCode, errorMessage: getErrorMessage(error) };
+    finalAnswer ??= { status: 'failed', errorMessage: getErrorMessage(error), requiresNewQuestion: hasErrorCode(error, 'retry_limit_reached') };
   }
   return finalAnswer ?? { status: 'failed' };
 }

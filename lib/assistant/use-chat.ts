@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useApi } from '@/lib/api/DataProvider';
 
@@ -9,11 +11,11 @@ import { createExchanges, type Exchange, mergeExchanges } from './exchange';
 import { requestAnswer } from './request-answer';
 import { StreamedText } from './streamed-text';
 
-export interface ChatParams {
+export type ChatParams = {
   conversationId?: string;
   articleId?: string;
   eventId?: string;
-}
+};
 
 /**
  * Combines a conversation's stored messages with the exchanges made on this screen. Leaving the
@@ -43,12 +45,18 @@ export function useChat(params: ChatParams) {
 
     setAnswer({ status: 'streaming', streamedText });
     const body = { ...target, text: question, clientMessageId: id };
-    setAnswer(await requestAnswer(api, { body, streamedText, onStart: setConversationId }));
+    const answer = await requestAnswer(api, { body, streamedText, onStart: setConversationId });
+    setAnswer(answer);
+    if (answer.status === 'done') AccessibilityInfo.announceForAccessibility(t`Respuesta lista`);
     await invalidateAssistantQueries(queryClient);
   }
 
+  function retryExchange({ id, question, answer }: Exchange): Promise<void> {
+    const requiresNewQuestion = answer.status === 'failed' && answer.requiresNewQuestion;
+    return sendQuestion(question, requiresNewQuestion ? randomUUID() : id);
+  }
+
   return {
-    conversationId,
     conversationQuery,
     articleId: conversation?.articleId ?? params.articleId,
     eventId: conversation?.eventId ?? params.eventId,
@@ -56,5 +64,6 @@ export function useChat(params: ChatParams) {
     exchanges,
     isAnswering,
     sendQuestion,
+    retryExchange,
   };
 }

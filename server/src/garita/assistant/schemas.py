@@ -26,6 +26,7 @@ class QuestionQuota(ApiModel):
     is_available: bool = Field(description="False when no model is configured.")
     is_premium: bool
     limit: int
+    premium_limit: int
     count: int
     remaining: int
     resets_at: datetime

@@ -37,6 +37,7 @@ async def get_quota(session: AsyncSession, user: User, *, is_available: bool) ->
         is_available=is_available,
         is_premium=is_premium,
         limit=limit,
+        premium_limit=PREMIUM_DAILY_LIMIT,
         count=count,
         remaining=max(limit - count, 0),
         resets_at=day_start + timedelta(days=1),

@@ -1,0 +1,160 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { hasErrorCode } from '@/lib/api/api-error';
+import { useIsOnline } from '@/lib/api/use-is-online';
+import { EmptyState } from '@/lib/components/EmptyState';
+import { IconButton } from '@/lib/components/IconButton';
+import { Notice } from '@/lib/components/Notice';
+import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { QueryState } from '@/lib/components/QueryState';
+import { Screen } from '@/lib/components/Screen';
+import { StackHeader } from '@/lib/components/StackHeader';
+import { GlossaryTermSheet } from '@/lib/glossary/GlossaryTermSheet';
+
+import { AiConsentSheet } from './AiConsentSheet';
+import { useQuotaQuery } from './assistant-queries';
+import { ArticleAttachment, EventAttachment } from './AttachmentCard';
+import { ChatSkeleton } from './ChatSkeleton';
+import { ChatWelcome } from './ChatWelcome';
+import { Composer } from './Composer';
+import { ExchangeList } from './ExchangeList';
+import { ExchangeRow } from './ExchangeRow';
+import { LimitNotice } from './LimitNotice';
+import { ReportSheet } from './ReportSheet';
+import { useAiConsent } from './use-ai-consent';
+import { type ChatParams, useChat } from './use-chat';
+
+interface ChatProps {
+  userId: string;
+  params: ChatParams;
+  draft: string;
+  onChangeDraft: (draft: string) => void;
+  onNewConversation: () => void;
+}
+
+export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }: ChatProps) {
+  const { t } = useLingui();
+  const isOnline = useIsOnline();
+  const chat = useChat(params);
+  const consent = useAiConsent(userId);
+  const { data: quota, dataUpdatedAt } = useQuotaQuery();
+  const [openTermId, setOpenTermId] = useState<string | null>(null);
+  const [answerIdToReport, setAnswerIdToReport] = useState<string | null>(null);
+
+  const isDeleted = hasErrorCode(chat.conversationQuery.error, 'conversation_not_found');
+  useEffect(() => {
+    if (isDeleted) onNewConversation();
+  }, [isDeleted, onNewConversation]);
+
+  const isAvailable = quota?.isAvailable ?? true;
+  const isLimitReached = quota?.remaining === 0;
+  const isEmpty = chat.exchanges.length === 0;
+  // A retry stays possible at the limit, because an interrupted question is already counted.
+  const canRetry = isOnline && isAvailable && !chat.isAnswering;
+  const canSend = canRetry && !isLimitReached;
+  const glossaryAction = { label: t`Abrir el glosario`, onPress: () => router.push('/glossary') };
+
+  function sendDraft(question: string) {
+    consent.requireConsent(() => {
+      onChangeDraft('');
+      void chat.sendQuestion(question);
+    });
+  }
+
+  function renderContent() {
+    if (!isEmpty) {
+      return (
+        <ExchangeList
+          exchanges={chat.exchanges}
+          renderExchange={(exchange) => (
+            <ExchangeRow
+              exchange={exchange}
+              reportedAnswerIds={chat.reportedAnswerIds}
+              canRetry={canRetry}
+              onRetry={chat.retryExchange}
+              onReport={setAnswerIdToReport}
+              onOpenTerm={setOpenTermId}
+            />
+          )}
+        />
+      );
+    }
+    if (params.conversationId) {
+      return (
+        <QueryState query={chat.conversationQuery} skeleton={<ChatSkeleton />}>
+          {() => null}
+        </QueryState>
+      );
+    }
+    if (!isAvailable) {
+      return (
+        <EmptyState
+          illustration="book"
+          title={t`El asistente no está disponible`}
+          message={t`Mientras tanto, el glosario explica los términos del mercado.`}
+          action={glossaryAction}
+        />
+      );
+    }
+    return (
+      <ChatWelcome
+        topic={chat.articleId ? 'article' : chat.eventId ? 'event' : 'general'}
+        canSend={canSend}
+        onSend={(question) => consent.requireConsent(() => void chat.sendQuestion(question))}
+      />
+    );
+  }
+
+  function renderFooter() {
+    if (!isAvailable) {
+      const message = t`El asistente no está disponible por ahora.`;
+      return isEmpty ? null : <Notice message={message} action={glossaryAction} />;
+    }
+    return (
+      <>
+        {isLimitReached && !chat.isAnswering && <LimitNotice quota={quota} />}
+        <Composer
+          draft={draft}
+          remainingCount={quota?.remaining}
+          canSend={canSend}
+          onChangeDraft={onChangeDraft}
+          onSend={sendDraft}
+        />
+      </>
+    );
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="clock"
+        label={t`Conversaciones`}
+        onPress={() => router.push('/conversations')}
+      />
+      <IconButton icon="edit" label={t`Nueva conversación`} onPress={onNewConversation} />
+    </>
+  );
+  const header = (
+    <>
+      <StackHeader title={t`Asistente`} actions={actions} />
+      <OfflineBanner updatedAt={dataUpdatedAt} />
+      {chat.articleId && <ArticleAttachment id={chat.articleId} />}
+      {chat.eventId && <EventAttachment id={chat.eventId} />}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={renderFooter()}>
+      {renderContent()}
+      <GlossaryTermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />
+      <ReportSheet answerId={answerIdToReport} onClose={() => setAnswerIdToReport(null)} />
+      <AiConsentSheet
+        visible={consent.isRequested}
+        onAccept={consent.acceptConsent}
+        onDecline={consent.declineConsent}
+      />
+    </Screen>
+  );
+}

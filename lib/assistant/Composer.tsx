@@ -1,0 +1,103 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { TextInput, View } from 'react-native';
+
+import { fieldLimits } from '@/lib/api/limits';
+import { useIsOnline } from '@/lib/api/use-is-online';
+import { IconButton } from '@/lib/components/IconButton';
+import { Text } from '@/lib/components/Text';
+import { createThemedStyles, useTheme } from '@/lib/theme/theme';
+import { DISABLED_OPACITY, spacing, textStyles } from '@/lib/theme/tokens';
+
+const { maxLength } = fieldLimits.QuestionRequest.text;
+const CONTROL_HEIGHT = 48;
+
+interface ComposerProps {
+  draft: string;
+  remainingCount: number | undefined;
+  canSend: boolean;
+  onChangeDraft: (draft: string) => void;
+  onSend: (question: string) => void;
+}
+
+export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend }: ComposerProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const isOnline = useIsOnline();
+
+  const question = draft.trim();
+  // The server counts code points. The input has no maxLength, which would cut pasted text.
+  const characterCount = [...question].length;
+  const isTooLong = characterCount > maxLength;
+  const isSendEnabled = canSend && characterCount > 0 && !isTooLong;
+
+  function getHint() {
+    if (!isOnline) return t`El asistente necesita conexión`;
+    if (isTooLong) return t`Acorta tu pregunta para enviarla`;
+    if (!remainingCount) return '';
+    return t`${plural(remainingCount, { one: 'Te queda # pregunta hoy', other: 'Te quedan # preguntas hoy' })}`;
+  }
+
+  const hintColor = isTooLong ? 'negative' : 'textTertiary';
+  return (
+    <View style={styles.composer}>
+      <View style={styles.hintRow}>
+        <Text variant="footnote" color={hintColor} aria-live="polite" style={styles.hint}>
+          {getHint()}
+        </Text>
+        <Text variant="footnote" color={hintColor} tabular>
+          {characterCount}/{maxLength}
+        </Text>
+      </View>
+      <View style={styles.inputRow}>
+        <TextInput
+          multiline
+          aria-label={t`Tu pregunta`}
+          aria-disabled={!isOnline}
+          placeholder={t`Escribe tu pregunta`}
+          value={draft}
+          editable={isOnline}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textTertiary}
+          selectionColor={colors.primary}
+          onChangeText={onChangeDraft}
+          style={[styles.input, isTooLong && styles.invalid, !isOnline && styles.disabled]}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={t`Enviar pregunta`}
+          variant={isSendEnabled ? 'filled' : 'tonal'}
+          disabled={!isSendEnabled}
+          onPress={() => onSend(question)}
+          style={styles.sendButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: { gap: spacing.sm },
+  hintRow: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs },
+  hint: { flex: 1 },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    ...textStyles.body,
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    maxHeight: 136,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: CONTROL_HEIGHT / 2,
+    borderCurve: 'continuous',
+    color: colors.textPrimary,
+  },
+  invalid: { borderColor: colors.negative },
+  disabled: { opacity: DISABLED_OPACITY },
+  sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
+}));

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import * as v from 'valibot';
+
+import { defineSetting, useSetting } from '@/lib/storage/settings';
+
+const consentSetting = defineSetting('aiConsentUserIds', v.array(v.string()), []);
+
+/** Defers an action until this account has agreed, on this device, to send questions to a model. */
+export function useAiConsent(userId: string) {
+  const [consentingUserIds, setConsentingUserIds] = useSetting(consentSetting);
+  const [pendingAction, setPendingAction] = useState<(() => void) | null>(null);
+
+  function requireConsent(action: () => void): void {
+    if (consentingUserIds.includes(userId)) {
+      action();
+      return;
+    }
+    Keyboard.dismiss();
+    setPendingAction(() => action);
+  }
+
+  function acceptConsent(): void {
+    setConsentingUserIds([...consentingUserIds, userId]);
+    setPendingAction(null);
+    pendingAction?.();
+  }
+
+  return {
+    isRequested: pendingAction !== null,
+    requireConsent,
+    acceptConsent,
+    declineConsent: () => setPendingAction(null),
+  };
+}
