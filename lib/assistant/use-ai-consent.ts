@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import { defineSetting, useSetting } from '@/lib/storage/settings';
 
-const consentSetting = defineSetting('aiConsentUserIds', v.array(v.string()), []);
+export const consentSetting = defineSetting('aiConsentUserIds', v.array(v.string()), []);
 
 /** Defers an action until this account has agreed, on this device, to send questions to a model. */
 export function useAiConsent(userId: string) {
