@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { Button } from '@/lib/components/Button';
 import { Text } from '@/lib/components/Text';
-import { formatRelativeDateTime } from '@/lib/format/dates';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
@@ -16,15 +15,14 @@ export function LimitNotice({ quota }: { quota: QuestionQuota }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { limit, premiumLimit, isPremium } = quota;
-  const resetTime = formatRelativeDateTime(quota.resetsAt);
 
   return (
     <View style={styles.card}>
       <Text role="alert" variant="rowTitle">{t`Usaste tus ${limit} preguntas de hoy`}</Text>
       <Text variant="caption" color="textSecondary">
         {isPremium
-          ? t`Vuelve mañana. Se renuevan ${resetTime}`
-          : t`Con Premium tienes ${premiumLimit} al día. Las gratuitas se renuevan ${resetTime}`}
+          ? t`Vuelve mañana. Se renuevan a medianoche, hora de Puerto Rico.`
+          : t`Se renuevan a medianoche, hora de Puerto Rico. Con Premium tienes ${premiumLimit} al día.`}
       </Text>
       {!isPremium && (
         <Button
