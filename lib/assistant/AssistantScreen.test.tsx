@@ -90,7 +90,10 @@ describe('the composer', () => {
     await sendQuestion(text);
 
     expect(server.listQuestionBodies()).toEqual([]);
-    expect(screen.getByLabelText('Tu pregunta')).toHaveDisplayValue(text, { trim: false, collapseWhitespace: false });
+    expect(screen.getByLabelText('Tu pregunta')).toHaveDisplayValue(text, {
+      trim: false,
+      collapseWhitespace: false,
+    });
   });
 
   it('is disabled offline', async () => {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApi } from '@/lib/api/DataProvider';
-import { ArticleCover } from '@/lib/articles/ArticleCover';
+import { CategoryIllustration } from '@/lib/articles/CategoryIllustration';
 import { useArticle } from '@/lib/articles/use-article';
 import { getEventQueryOptions } from '@/lib/calendar/calendar-queries';
 import { Flag } from '@/lib/components/Flag';
@@ -20,7 +20,6 @@ const THUMBNAIL_SIZE = 44;
 
 export function ArticleAttachment({ id }: { id: string }) {
   const { t } = useLingui();
-  const styles = useStyles();
   const { preview, error } = useArticle(id);
   return (
     <AttachmentCard
@@ -29,7 +28,7 @@ export function ArticleAttachment({ id }: { id: string }) {
       title={preview?.title ?? (error ? t`Artículo no disponible` : undefined)}
     >
       {preview ? (
-        <ArticleCover article={preview} style={styles.thumbnail} />
+        <CategoryIllustration category={preview.category} />
       ) : (
         <Icon name="file-text" color="textTertiary" />
       )}

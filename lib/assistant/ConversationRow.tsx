@@ -32,7 +32,10 @@ export function ConversationRow({ conversation, canDelete, onDelete }: Conversat
         style={styles.content}
       >
         <View style={styles.iconTile}>
-          <Icon name={articleId ? 'file-text' : eventId ? 'calendar' : 'message-circle'} size={18} />
+          <Icon
+            name={articleId ? 'file-text' : eventId ? 'calendar' : 'message-circle'}
+            size={18}
+          />
         </View>
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2}>

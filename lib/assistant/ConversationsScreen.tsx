@@ -96,7 +96,11 @@ function ConversationList() {
             extraData={isOnline}
             keyExtractor={(conversation) => conversation.id}
             renderItem={({ item }) => (
-              <ConversationRow conversation={item} canDelete={isOnline} onDelete={confirmDeletion} />
+              <ConversationRow
+                conversation={item}
+                canDelete={isOnline}
+                onDelete={confirmDeletion}
+              />
             )}
             ItemSeparatorComponent={Divider}
             refreshControl={refreshControl}

@@ -1,18 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing, textStyles } from '@/lib/theme/tokens';
 
 const DOT_DELAYS_MS = [0, 150, 300];
 
-const dotAnimation: CSSAnimationProperties = {
-  animationName: { to: { opacity: 0.3, transform: [{ translateY: -3 }] } },
+const dotAnimation = {
+  animationName: { to: { opacity: 0.25 } },
   animationDuration: '450ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 export function TypingIndicator() {
   const { t } = useLingui();

@@ -131,7 +131,11 @@ describe('a failed answer', () => {
     await startAnswer();
 
     await act(async () => {
-      server.answerStream?.send({ type: 'error', code: 'model_failed', message: 'No se descontó.' });
+      server.answerStream?.send({
+        type: 'error',
+        code: 'model_failed',
+        message: 'No se descontó.',
+      });
       server.answerStream?.close();
     });
 

@@ -40,7 +40,11 @@ export async function requestAnswer(
   try {
     await api.streamEvents('/assistant/messages', { body, onEvent: handleEvent });
   } catch (error) {
-    finalAnswer ??= { status: 'failed', errorMessage: getErrorMessage(error), requiresNewQuestion: hasErrorCode(error, 'retry_limit_reached') };
+    finalAnswer ??= {
+      status: 'failed',
+      errorMessage: getErrorMessage(error),
+      requiresNewQuestion: hasErrorCode(error, 'retry_limit_reached'),
+    };
   }
   return finalAnswer ?? { status: 'failed' };
 }
