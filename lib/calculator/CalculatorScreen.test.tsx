@@ -47,7 +47,7 @@ it('says when the risk does not cover the smallest position', async () => {
 
   await fillFields({ Balance: '100', Riesgo: '0.5', Stop: '200' });
 
-  expect(screen.getByText(/^Riesgo insuficiente para 0.01 lotes\.$/)).toBeOnTheScreen();
+  expect(screen.getByText('Riesgo insuficiente para 0.01 lotes')).toBeOnTheScreen();
 });
 
 it('shows the allowed range beside a value outside it', async () => {

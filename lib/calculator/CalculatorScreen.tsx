@@ -1,23 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { UpcomingEventWarning } from '@/lib/calendar/UpcomingEventWarning';
 import { Button } from '@/lib/components/Button';
 import { Disclaimer } from '@/lib/components/Disclaimer';
-import { HeroNumber } from '@/lib/components/HeroNumber';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { ScrollScreen } from '@/lib/components/ScrollScreen';
 import { StackHeader } from '@/lib/components/StackHeader';
-import { Text } from '@/lib/components/Text';
-import { formatNumber } from '@/lib/format/numbers';
-import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import { EMPTY_FORM } from './calculator-form';
 import { CalculatorFields } from './CalculatorFields';
 import type { LotSizeResult } from './lot-size';
-import { ContractSummary, ResultNotices, ResultStats } from './ResultDetails';
+import { PositionSize } from './PositionSize';
+import { ContractSummary, RateNotices, ResultStats } from './ResultDetails';
 import { useCalculator } from './use-calculator';
 
 export function CalculatorScreen() {
@@ -41,22 +37,13 @@ export function CalculatorScreen() {
         }
       />
       <OfflineBanner updatedAt={calculator.quotesUpdatedAt} />
-      <View accessible aria-live="polite" style={styles.result}>
-        <Text variant="overline" color="textTertiary">
-          {t`Tamaño de la posición`}
-        </Text>
-        <HeroNumber
-          value={formatNumber(result?.status === 'ok' ? result.lots : 0, 2)}
-          unit={` ${t`lotes`}`}
-          color={result?.status === 'ok' ? 'textPrimary' : 'textTertiary'}
-        />
-      </View>
+      <PositionSize result={result} />
     </>
   );
   return (
     <ScrollScreen header={header}>
       <ResultStats calculator={calculator} />
-      <ResultNotices calculator={calculator} />
+      <RateNotices calculator={calculator} />
       <UpcomingEventWarning currencies={[contract.baseCurrency, contract.quoteCurrency]} />
       <CalculatorFields calculator={calculator} />
       <ContractSummary calculator={calculator} />
@@ -77,7 +64,3 @@ function useResultHaptics(status: LotSizeResult['status'] | undefined): void {
     previousStatus.current = status;
   }, [status]);
 }
-
-const styles = StyleSheet.create({
-  result: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
-});

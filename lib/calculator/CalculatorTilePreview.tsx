@@ -9,7 +9,7 @@ import { useCalculator } from './use-calculator';
 export function CalculatorTilePreview() {
   const { t } = useLingui();
   const { input, result } = useCalculator();
-  const picture = <Icon name="divide-square" size={28} color="positive" />;
+  const picture = <Icon name="percent" size={28} color="positive" />;
   if (!input || result?.status !== 'ok') {
     return <TileFigure picture={picture} caption={t`Calcula tu posición`} />;
   }
@@ -19,7 +19,7 @@ export function CalculatorTilePreview() {
     <TileFigure
       picture={picture}
       value={formatNumber(result.lots, 2)}
-      caption={t`${instrument} · ${risk} de riesgo`}
+      caption={t`${instrument} · riesgo ${risk}`}
     />
   );
 }

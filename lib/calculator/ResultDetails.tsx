@@ -31,12 +31,11 @@ export function ResultStats({ calculator: { result } }: { calculator: Calculator
   );
 }
 
-/** Says why there is no result, or why it may be off. */
-export function ResultNotices({ calculator }: { calculator: Calculator }) {
+/** Says when the conversion rate is missing or old. */
+export function RateNotices({ calculator }: { calculator: Calculator }) {
   const { t } = useLingui();
-  const { result, contract, pricesBySymbol, conversionQuote } = calculator;
+  const { contract, pricesBySymbol, conversionQuote } = calculator;
   const missingSymbol = findMissingRate(contract, pricesBySymbol);
-  const minimumLoss = result?.status === 'insufficient_risk' && formatUsd(result.minimumLoss);
   return (
     <>
       {missingSymbol && (
@@ -44,13 +43,6 @@ export function ResultNotices({ calculator }: { calculator: Calculator }) {
           tone="warning"
           title={t`Falta el precio de ${missingSymbol}.`}
           message={t`Sin él no podemos pasar el pip a dólares. Elige otro instrumento por ahora.`}
-        />
-      )}
-      {minimumLoss && (
-        <Notice
-          tone="warning"
-          title={t`Riesgo insuficiente para 0.01 lotes.`}
-          message={t`Con este stop, la posición mínima arriesga ${minimumLoss}.`}
         />
       )}
       {conversionQuote && <StaleRateNotice quote={conversionQuote} />}
