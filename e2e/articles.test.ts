@@ -96,6 +96,15 @@ test('search finds an accented word typed without its accent', async () => {
   await page.getByRole('button', { name: 'Inflación subyacente: el dato' }).waitFor();
 });
 
+test('an underlined term opens its definition', async () => {
+  const { id } = await findArticle(LEAD_TITLE);
+  const page = await garita.openApp({ path: `/articles/${id}` });
+
+  await page.frameLocator('iframe').first().getByRole('button', { name: 'spread' }).click();
+
+  await page.getByRole('heading', { name: 'Spread' }).waitFor();
+});
+
 test('scrolling Home reaches the oldest article', async () => {
   const { items } = await garita.requestApi('GET', '/articles?limit=50');
   const page = await garita.openApp();
@@ -148,7 +157,7 @@ test('an editor publishes with a cover, and a reader reads it online and offline
 test('a heading typed in the console becomes a section of the briefing', async () => {
   const editor = await fillArticleForm('Cierre de prueba', { kind: 'Cierre' });
   await editor.getByTitle('Subtítulo').click();
-  await editor.keyboard.type('Claves\nEl dólar cerró firme.\nUn segundo párrafo.');
+  await editor.keyboard.type('Claves\nEl dólar cerró firme.\n\nUn segundo párrafo.');
   await publishArticle(editor);
 
   const page = await garita.openApp({ path: '/analysis' });

@@ -82,6 +82,7 @@ export const scenes: Scene[] = [
   { name: 'analysis-loading', path: '/analysis', isLoading: true, beforeLoad: stallArticles },
   { name: 'analysis-empty', path: '/analysis', beforeLoad: serveEmptyFeed },
   { name: 'article-news', prepare: openArticle(NEWS) },
+  { name: 'article-premarket', prepare: openArticle('Futuros en calma') },
   { name: 'article-technical', prepare: openArticle(TECHNICAL) },
   {
     name: 'article-end',

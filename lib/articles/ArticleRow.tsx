@@ -1,32 +1,22 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { View } from 'react-native';
 
 import { PressableScale } from '@/lib/components/PressableScale';
 import { Text } from '@/lib/components/Text';
-import { formatDatePattern, formatShortDate } from '@/lib/format/dates';
 import { formatTimeAgo } from '@/lib/format/relative-time';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import type { ArticlePreview } from './article';
-import { getReadingTimeLabel, getTopicLabel } from './article-labels';
+import { getDayLabel, getReadingTimeLabel, getTopicLabel } from './article-labels';
 import { ArticleCover } from './ArticleCover';
 import { ArticleOverline } from './ArticleOverline';
 import { openArticle } from './open-article';
-
-const DAYS_PER_WEEK = 7;
 
 export interface ArticleRowProps {
   article: ArticlePreview;
   now: Date;
   /** `date` suits a list whose articles all share one topic. */
   overline?: 'topic' | 'date';
-}
-
-function formatDay(publishedAt: string, now: Date): string {
-  return differenceInCalendarDays(now, publishedAt) < DAYS_PER_WEEK
-    ? formatDatePattern(publishedAt, 'EEEE d')
-    : formatShortDate(publishedAt, now);
 }
 
 /** Screen readers announce the row's texts in order, so it has no label of its own. */
@@ -40,7 +30,7 @@ export function ArticleRow({ article, now, overline = 'topic' }: ArticleRowProps
     <PressableScale pressedScale={0.99} onPress={() => openArticle(id)} style={styles.row}>
       <View style={styles.texts}>
         <ArticleOverline
-          label={showsTopic ? getTopicLabel(article) : formatDay(publishedAt, now)}
+          label={showsTopic ? getTopicLabel(article) : getDayLabel(article, now)}
           isPremium={isPremium}
         />
         <Text variant="rowTitle" numberOfLines={4}>

@@ -6,12 +6,12 @@ import { Button } from '@/lib/components/Button';
 import { Icon, type IconName } from '@/lib/components/Icon';
 import { RuledSection } from '@/lib/components/RuledSection';
 import { Text } from '@/lib/components/Text';
-import { formatRelativeDay, formatTime } from '@/lib/format/dates';
-import { capitalize } from '@/lib/format/text';
+import { formatTime } from '@/lib/format/dates';
 import { useCurrentTime } from '@/lib/format/use-current-time';
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import type { ArticlePreview } from './article';
+import { getDayLabel } from './article-labels';
 import { ArticlePremiumMark } from './ArticleOverline';
 import { openArticle } from './open-article';
 import { useArticle } from './use-article';
@@ -34,9 +34,7 @@ export function Briefing({ article, icon, status }: BriefingProps) {
     <View style={styles.briefing}>
       <View style={styles.dateLine}>
         <Icon name={icon} size={16} color="positive" />
-        <Text variant="captionStrong">
-          {capitalize(formatRelativeDay(article.publishedAt, now))}
-        </Text>
+        <Text variant="captionStrong">{getDayLabel(article, now)}</Text>
         {status ?? (
           <Text variant="caption" color="textTertiary">
             {formatTime(article.publishedAt)}

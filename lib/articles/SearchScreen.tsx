@@ -51,7 +51,7 @@ export function SearchScreen() {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} extendsToBottomEdge>
       {query.length < MIN_QUERY_LENGTH ? (
         <SearchSuggestions onSelect={setText} />
       ) : (

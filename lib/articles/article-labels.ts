@@ -1,4 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { formatDatePattern, formatRelativeDay } from '@/lib/format/dates';
+import { capitalize } from '@/lib/format/text';
 
 import type { AnalysisKind, ArticleCategory, ArticlePreview } from './article';
 
@@ -23,6 +27,15 @@ export function getTopicLabel({ kind, category, symbols }: ArticlePreview): stri
   const categoryLabels: Partial<Record<string, string>> = getCategoryLabels();
   const label = analysisLabels[kind] ?? categoryLabels[category] ?? t`Noticias`;
   return kind === 'technical' && symbols[0] ? `${label} · ${symbols[0]}` : label;
+}
+
+/** "Hoy", "Ayer", "Martes 12" within the week, and "5 ene" before it. */
+export function getDayLabel({ publishedAt }: ArticlePreview, now: Date): string {
+  const dayCount = differenceInCalendarDays(now, publishedAt);
+  const showsWeekday = dayCount > 1 && dayCount < 7;
+  return capitalize(
+    showsWeekday ? formatDatePattern(publishedAt, 'EEEE d') : formatRelativeDay(publishedAt, now),
+  );
 }
 
 export function getReadingTimeLabel({ readingMinutes }: ArticlePreview): string {

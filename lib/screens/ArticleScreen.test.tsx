@@ -4,6 +4,7 @@ import { Share } from 'react-native';
 import type { ArticleDetail } from '@/lib/articles/article';
 import { buildArticle, FakeArticleServer } from '@/lib/articles/testing/articles';
 import { buildPremiumEntitlement } from '@/lib/billing/testing/billing-fixtures';
+import { ArticleChart } from '@/lib/markets/ArticleChart';
 import { createErrorReply } from '@/lib/testing/fake-server';
 import { renderApp } from '@/lib/testing/render-app';
 import { buildUser } from '@/lib/testing/session';
@@ -75,6 +76,19 @@ describe('a premium article', () => {
     await userEvent.press(await screen.findByText(LOCK_TITLE));
 
     expect(app.getPathname()).toBe('/paywall');
+  });
+
+  it("passes a member's levels to the chart", async () => {
+    const level = { label: 'Demanda', kind: 'support', price: '2655', upperPrice: '2662' } as const;
+    const analysis = { ...premiumArticle, symbols: ['XAUUSD'], levels: [level] };
+    const server = new FakeArticleServer([analysis]);
+    server.entitlement = buildPremiumEntitlement();
+
+    await renderArticle(analysis, { server, isSignedIn: true });
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(ArticleChart).props.levels).toEqual([level]),
+    );
   });
 
   it('unlocks when the reader gains an entitlement', async () => {

@@ -24,7 +24,7 @@ import { ScrollScreen } from '@/lib/components/ScrollScreen';
 import { StackHeader } from '@/lib/components/StackHeader';
 import { Text } from '@/lib/components/Text';
 import { ArticleChart } from '@/lib/markets/ArticleChart';
-import { GUTTER } from '@/lib/theme/tokens';
+import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 type ArticleState = ReturnType<typeof useArticle>;
 
@@ -55,7 +55,7 @@ export function ArticleScreen() {
   );
 
   return (
-    <ScrollScreen key={id} header={header} footer={preview && footer} contentStyle={styles.content}>
+    <ScrollScreen key={id} header={header} footer={preview && footer}>
       <QueryState query={{ ...article, data: preview }} skeleton={<ArticleSkeleton />}>
         {(loadedPreview) => (
           <>
@@ -107,10 +107,17 @@ function ArticleContent({ preview, article }: { preview: ArticlePreview; article
   );
 }
 
-function FullWidthChart({ article: { id, symbols, levels } }: { article: ArticleDetail }) {
+function FullWidthChart({ article: { id, kind, symbols, levels } }: { article: ArticleDetail }) {
+  const { t } = useLingui();
   const [symbol] = symbols;
   return symbol ? (
     <View style={styles.fullWidth}>
+      {/* A technical analysis names its symbol above the title. */}
+      {kind !== 'technical' && (
+        <Text role="heading" variant="sectionTitle" style={styles.chartTitle}>
+          {t`Gráfico de ${symbol}`}
+        </Text>
+      )}
       <ArticleChart articleId={id} symbol={symbol} levels={levels} />
     </View>
   ) : null;
@@ -158,6 +165,6 @@ function MissingArticleScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
+  chartTitle: { marginTop: spacing.md, marginHorizontal: GUTTER },
   fullWidth: { marginHorizontal: -GUTTER },
 });

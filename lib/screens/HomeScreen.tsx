@@ -81,5 +81,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: spacing.sm, paddingTop: spacing.xs },
+  listHeader: { gap: spacing.sm, paddingTop: spacing.sm },
 });

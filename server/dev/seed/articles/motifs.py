@@ -55,10 +55,12 @@ class Canvas:
 
 
 def _generate_trend(random: Random, point_count: int) -> list[float]:
-    """Return the y coordinates of a rising random walk, scaled to the grid."""
-    prices = [0.0]
-    for _ in range(point_count - 1):
-        prices.append(prices[-1] + random.choice([-1, -0.8, 1, 1.2, 1.4]) * random.uniform(0.4, 1))
+    """Return the y coordinates of a rising, noisy wave, scaled to the grid."""
+    phase = random.uniform(0, math.tau)
+    prices = [
+        index * 0.22 + math.sin(phase + index * 0.6) * 1.2 + random.uniform(-0.7, 0.7)
+        for index in range(point_count)
+    ]
     low, high = min(prices), max(prices)
     return [72 - 54 * (price - low) / (high - low) for price in prices]
 

@@ -1,8 +1,13 @@
+/* Keeps the caret and a focused field clear of the pinned buttons. */
+html { scroll-padding-bottom: 88px; }
+
 .console .form { max-width: none; }
 .editor-columns { display: grid; grid-template-columns: minmax(0, 1fr) 280px; gap: 20px 32px; }
 .editor-column { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 20px; }
 .editor-actions { position: sticky; bottom: 0; padding: 12px 0; border-top: 1px solid var(--divider); background: var(--background); }
 .editor-columns .article-cover { margin: 0; border-radius: 12px; }
+.page-header .badge { margin-right: 6px; }
+.field-invalid trix-editor { border-color: var(--negative); }
 #title { font-size: 19px; font-weight: 700; }
 
 .levels summary { padding: 11px 0; font-weight: 700; cursor: pointer; }

@@ -28,7 +28,7 @@
     <p class="prose">{{ article.summary }}</p>
     <a class="button" href="garita://articles/{{ article.id }}">Leer en la app de Garita</a>
     <p class="caption article-disclaimer">
-      Contenido educativo e informativo. No es asesoría financiera. Operar conlleva riesgo de pérdida.
+      Contenido educativo. No es asesoría financiera. Operar implica riesgo de pérdida.
     </p>
   </article>
 {% endblock %}
