@@ -7,10 +7,10 @@ import { useSnackbar } from '@/lib/components/Snackbar';
 import type { FakeBilling, FakeOutcome } from './FakeBilling';
 
 const OUTCOME_OPTIONS: { outcome: FakeOutcome; title: string }[] = [
-  { outcome: 'succeed', title: 'Purchase succeeds' },
-  { outcome: 'cancel', title: 'Purchase is cancelled' },
-  { outcome: 'fail', title: 'Purchase fails' },
-  { outcome: 'defer', title: 'Purchase stays pending' },
+  { outcome: 'succeed', title: 'La compra se completa' },
+  { outcome: 'cancel', title: 'La compra se cancela' },
+  { outcome: 'fail', title: 'La compra falla' },
+  { outcome: 'defer', title: 'La compra queda pendiente' },
 ];
 
 export function BillingMenuSection({ billing }: { billing: FakeBilling }) {
@@ -18,9 +18,9 @@ export function BillingMenuSection({ billing }: { billing: FakeBilling }) {
   const [selectedOutcome, setSelectedOutcome] = useState(billing.getOutcome());
 
   const commands = [
-    { title: 'Approve pending purchases', run: () => billing.approvePendingPurchases() },
-    { title: 'Expire subscriptions', run: () => billing.expireSubscriptions() },
-    { title: 'Empty the store account', run: () => billing.clearStoreAccount() },
+    { title: 'Aprobar las compras pendientes', run: () => billing.approvePendingPurchases() },
+    { title: 'Vencer las suscripciones', run: () => billing.expireSubscriptions() },
+    { title: 'Vaciar la cuenta de la tienda', run: () => billing.clearStoreAccount() },
   ];
 
   function selectOutcome(outcome: FakeOutcome) {
@@ -29,7 +29,7 @@ export function BillingMenuSection({ billing }: { billing: FakeBilling }) {
   }
 
   return (
-    <ListGroup title="Store">
+    <ListGroup title="Tienda">
       {OUTCOME_OPTIONS.map(({ outcome, title }) => (
         <ListRow
           key={outcome}
