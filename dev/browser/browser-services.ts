@@ -19,6 +19,15 @@ async function readBrowserFont(assetId: number): Promise<string> {
   });
 }
 
+/** A browser's video element cannot send headers, so the file is downloaded first. */
+async function downloadVideo(uri: string, headers: Record<string, string>): Promise<string> {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) {
+    throw new Error(`GET ${uri} answered ${response.status}`);
+  }
+  return URL.createObjectURL(await response.blob());
+}
+
 export function createBrowserServices(): PlatformServices {
   adaptPage();
   return {
@@ -27,6 +36,7 @@ export function createBrowserServices(): PlatformServices {
     deviceCalendar: new BrowserCalendar(),
     WebView: BrowserWebView,
     readFontAsDataUrl: readBrowserFont,
+    createVideoSource: downloadVideo,
     openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   };
 }

@@ -30,7 +30,6 @@ export interface AppOptions {
   theme?: 'light' | 'dark';
   width?: number;
   timeZone?: string;
-  /** Decides the clock format: "es-PR" has 12 hours and "es-ES" has 24. */
   locale?: string;
   /** Device settings by their name in `defineSetting`. */
   settings?: Record<string, unknown>;

@@ -1,3 +1,4 @@
+import type { VideoSource } from 'expo-video';
 import { createContext, use, type PropsWithChildren } from 'react';
 
 import type { BillingService } from './billing/billing-service';
@@ -18,6 +19,8 @@ export interface Services {
   deviceCalendar: DeviceCalendar;
   WebView: WebViewComponent;
   readFontAsDataUrl: (assetId: number) => Promise<string>;
+  /** Returns a source that expo-video can play from an address that requires `headers`. */
+  createVideoSource: (uri: string, headers: Record<string, string>) => Promise<VideoSource>;
   /** Hands an address to the system. Screens call it through `useOpenExternalUrl`. */
   openUrl: (url: string) => Promise<unknown>;
 }

@@ -17,6 +17,7 @@ export function createDeviceServices(): PlatformServices {
     deviceCalendar: createSystemCalendar(),
     WebView: DeviceWebView,
     readFontAsDataUrl: readDeviceFont,
+    createVideoSource: async (uri, headers) => ({ uri, headers }),
     openUrl: openURL,
   };
 }

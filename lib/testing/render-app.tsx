@@ -58,6 +58,7 @@ export async function renderApp(element: ReactElement, options: RenderAppOptions
     deviceCalendar: createMissingService('deviceCalendar'),
     WebView: FakeWebView,
     readFontAsDataUrl: async () => 'data:font/ttf;base64,',
+    createVideoSource: async (uri, headers) => ({ uri, headers }),
     openUrl: jest.fn(async () => {}),
     ...options.services,
   };
