@@ -14,6 +14,7 @@ from garita.core.mail import MAIL_KIND, deliver_mail
 from garita.core.outbox import delete_completed_messages
 from garita.core.rate_limits import delete_expired_counters
 from garita.core.settings import Settings
+from garita.course import jobs as course_jobs
 from garita.markets import jobs as markets_jobs
 from garita.services import Services
 
@@ -31,6 +32,7 @@ def create_worker(settings: Settings, services: Services) -> Worker:
     articles_jobs.register_jobs(worker)
     markets_jobs.register_jobs(worker)
     assistant_jobs.register_jobs(worker)
+    course_jobs.register_jobs(worker)
     return worker
 
 

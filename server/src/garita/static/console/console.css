@@ -36,6 +36,12 @@ th { color: var(--text-tertiary); font-size: 13px; font-weight: 600; white-space
 .row-action { padding: 0; text-align: right; }
 .empty { padding: 48px 20px; border-radius: 20px; background: var(--surface-variant); color: var(--text-tertiary); text-align: center; }
 
+.quoted-text {
+  max-width: 760px;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
 .badge { padding: 2px 10px; border: 1px solid var(--outline-variant); border-radius: 999px; font-size: 13px; font-weight: 600; white-space: nowrap; }
 .badge-positive { border-color: currentColor; color: var(--positive); }
 .badge-warning { border-color: currentColor; color: var(--premium); }

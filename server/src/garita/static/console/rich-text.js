@@ -3,7 +3,6 @@
 const { config } = window.Trix;
 
 config.blockAttributes.default.tagName = 'p';
-config.blockAttributes.default.breakOnReturn = true;
 config.blockAttributes.heading1.tagName = 'h2';
 
 Object.assign(config.lang, {

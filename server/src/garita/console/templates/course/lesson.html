@@ -1,0 +1,14 @@
+{% extends "console/record_form.html" %}
+{% from "console/macros.html" import render_field %}
+
+{% block fields %}
+  {{ render_field(form.title) }}
+  <div class="field-row">
+    {{ render_field(form.module_id) }}
+    {{ render_field(form.order) }}
+    {{ render_field(form.duration_min) }}
+  </div>
+  {{ render_field(form.body) }}
+  {{ render_field(form.video, "Reemplazar el video" if obj and obj.video_id else None) }}
+  {% if obj and obj.video_id %}{{ render_field(form.removes_video) }}{% endif %}
+{% endblock %}

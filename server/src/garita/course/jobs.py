@@ -1,0 +1,12 @@
+from functools import partial
+
+from garita.core.jobs import Worker
+from garita.course.videos import delete_unused_videos
+
+CLEANUP_INTERVAL_SECONDS = 3600
+
+
+def register_jobs(worker: Worker) -> None:
+    worker.add_interval_job(
+        partial(delete_unused_videos, worker.settings), seconds=CLEANUP_INTERVAL_SECONDS
+    )
