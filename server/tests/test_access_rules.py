@@ -1,12 +1,6 @@
-from fastapi.routing import APIRoute, iter_route_contexts
-
 from garita.core.access import ACCESS_RULES, allow_anyone
 from garita.core.cached_routes import TOPICS_BY_ENDPOINT
-
-
-def list_api_routes(app):
-    routes = iter_route_contexts(app.routes)
-    return [route for route in routes if isinstance(route.original_route, APIRoute)]
+from tests.helpers.routes import list_api_routes
 
 
 def collect_access_rules(dependant):

@@ -7,7 +7,12 @@ from tests.helpers.console import parse_page
 @pytest.fixture
 def save_lesson(console, session, lesson):
     async def submit_form(video=None, **changes):
-        values = {"title": "Pips", "module_id": str(lesson.module_id), "order": 2, "duration_min": 5}
+        values = {
+            "title": "Pips",
+            "module_id": str(lesson.module_id),
+            "order": 2,
+            "duration_min": 5,
+        }
         response = await console.submit(
             f"/lesson/edit/{lesson.id}",
             {**values, "body": "<p>Texto</p>", **changes},
@@ -68,7 +73,12 @@ async def test_save_over_a_newer_one_is_refused(console, save_lesson, lesson):
 
 
 async def test_new_lesson_joins_its_module(console, member_client, lesson):
-    values = {"module_id": str(lesson.module_id), "order": 9, "duration_min": 5, "body": "<p>Texto</p>"}
+    values = {
+        "module_id": str(lesson.module_id),
+        "order": 9,
+        "duration_min": 5,
+        "body": "<p>Texto</p>",
+    }
 
     await console.submit("/lesson/create", {"title": "Nueva", **values})
 

@@ -1,0 +1,126 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMutation } from '@tanstack/react-query';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { View } from 'react-native';
+
+import { Button } from '@/lib/components/Button';
+import { Notice } from '@/lib/components/Notice';
+import { useSnackbar } from '@/lib/components/Snackbar';
+import { Text } from '@/lib/components/Text';
+import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
+import { formatDatePattern, formatShortDate, formatTime, toDate } from '@/lib/format/dates';
+import { useServices } from '@/lib/services/ServicesProvider';
+import { createThemedStyles } from '@/lib/theme/theme';
+import { radii, spacing } from '@/lib/theme/tokens';
+
+import type { Mentorship } from './course-queries';
+
+const JOIN_WINDOW_MINUTES = 15;
+
+interface MentorshipCardProps {
+  mentorship: Mentorship;
+  now: Date;
+  /** Shows the link also before the session is about to start. */
+  alwaysShowsLink?: boolean;
+}
+
+export function MentorshipCard({ mentorship, now, alwaysShowsLink }: MentorshipCardProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { deviceCalendar } = useServices();
+  const openExternalUrl = useOpenExternalUrl();
+  const addition = useCalendarAddition(mentorship);
+  const { topic, startsAt, durationMin, joinUrl } = mentorship;
+  const isStarting = differenceInMinutes(toDate(startsAt), now) < JOIN_WINDOW_MINUTES;
+  const startTime = formatTime(startsAt);
+  const joinSession = () => void openExternalUrl(joinUrl);
+  return (
+    <View style={styles.card}>
+      <View style={styles.row}>
+        <View accessible aria-label={formatShortDate(startsAt, now)} style={styles.date}>
+          <Text variant="overline" color="textTertiary">
+            {formatDatePattern(startsAt, 'EEE')}
+          </Text>
+          <Text variant="headline">{formatDatePattern(startsAt, 'd')}</Text>
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{topic}</Text>
+          <Text variant="caption" color="textTertiary">
+            {t`${startTime} · ${durationMin} min`}
+          </Text>
+        </View>
+        {isStarting ? (
+          <Button
+            compact
+            variant="outlined"
+            label={t`Entrar`}
+            accessibilityLabel={t`Entrar a ${topic}`}
+            onPress={joinSession}
+          />
+        ) : (
+          <Button
+            compact
+            variant="outlined"
+            label={t`Agendar`}
+            accessibilityLabel={t`Agendar ${topic}`}
+            loading={addition.isPending}
+            onPress={addition.mutate}
+          />
+        )}
+      </View>
+      {alwaysShowsLink && !isStarting && (
+        <Button
+          compact
+          variant="neutral"
+          icon="external-link"
+          label={t`Abrir el enlace`}
+          accessibilityLabel={t`Abrir el enlace de ${topic}`}
+          onPress={joinSession}
+        />
+      )}
+      {addition.data === 'denied' && (
+        <Notice
+          tone="warning"
+          message={t`Garita no tiene permiso para usar tu calendario.`}
+          action={{ label: t`Abrir ajustes`, onPress: () => void deviceCalendar.openSettings() }}
+        />
+      )}
+    </View>
+  );
+}
+
+function useCalendarAddition({ topic, startsAt, endsAt, joinUrl }: Mentorship) {
+  const { t } = useLingui();
+  const { deviceCalendar } = useServices();
+  const showSnackbar = useSnackbar();
+  return useMutation({
+    mutationFn: () =>
+      deviceCalendar.addEntry({
+        title: t`Mentoría de Garita: ${topic}`,
+        startDate: toDate(startsAt),
+        endDate: toDate(endsAt),
+        notes: joinUrl,
+      }),
+    onSuccess: (result) => {
+      if (result === 'saved') showSnackbar(t`Mentoría añadida a tu calendario.`);
+      if (result === 'no_calendar')
+        showSnackbar(t`Este teléfono no tiene un calendario disponible.`);
+    },
+    onError: () => showSnackbar(t`No pudimos abrir tu calendario.`),
+  });
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  date: { minWidth: 36, alignItems: 'center' },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/lib/api/use-is-online';
+import { MembersOnly } from '@/lib/billing/MembersOnly';
+import { Button } from '@/lib/components/Button';
+import { CardsSkeleton } from '@/lib/components/CardsSkeleton';
+import { EmptyState } from '@/lib/components/EmptyState';
+import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { QueryState } from '@/lib/components/QueryState';
+import { Screen } from '@/lib/components/Screen';
+import { StackHeader } from '@/lib/components/StackHeader';
+import { useRefreshControl } from '@/lib/components/use-refresh-control';
+import { GUTTER, spacing } from '@/lib/theme/tokens';
+
+import { useTicketsQuery } from './ticket-queries';
+import { TicketCard } from './TicketCard';
+
+export function SupportScreen() {
+  const { t } = useLingui();
+  const isOnline = useIsOnline();
+  const query = useTicketsQuery();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  const screen = (
+    <Screen
+      header={
+        <>
+          <StackHeader title={t`Soporte`} />
+          <OfflineBanner updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={
+        <Button
+          label={t`Escribir a soporte`}
+          disabled={!isOnline}
+          onPress={() => router.navigate('/support/new')}
+        />
+      }
+    >
+      <QueryState
+        query={query}
+        skeleton={
+          <View style={styles.content}>
+            <CardsSkeleton heights={[130, 130]} />
+          </View>
+        }
+        isEmpty={(tickets) => tickets.length === 0}
+        empty={
+          <EmptyState
+            illustration="mail"
+            title={t`No tienes solicitudes`}
+            message={t`Escríbenos tu duda. Te respondemos aquí y por correo.`}
+          />
+        }
+      >
+        {(tickets) => (
+          <FlashList
+            data={tickets}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <TicketCard ticket={item} />}
+            ItemSeparatorComponent={TicketSeparator}
+            // A new ticket goes on top and must come into view.
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+  // A former member still reads the answers to their own tickets.
+  return query.data?.length ? screen : <MembersOnly title={t`Soporte`}>{screen}</MembersOnly>;
+}
+
+function TicketSeparator() {
+  return <View style={{ height: spacing.md }} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+});
