@@ -1,9 +1,10 @@
 """The `garita` command."""
 
-import asyncio
+import gc
 
 import click
 import uvicorn
+import uvloop
 
 from garita.accounts.commands import COMMANDS as ACCOUNTS_COMMANDS
 from garita.calendar.commands import COMMANDS as CALENDAR_COMMANDS
@@ -17,6 +18,8 @@ from garita.services import create_production_services
 from garita.worker import run_worker
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# At the default threshold, collection takes a third of the CPU with 1,000 pushes in flight.
+WORKER_GC_THRESHOLD = 50_000
 
 cli = click.Group(
     help="Run and operate the Garita server.",
@@ -46,9 +49,10 @@ def start_api(host: str, port: int) -> None:
 @cli.command("worker")
 def start_worker() -> None:
     """Send alerts and mail, and run the scheduled jobs."""
+    gc.set_threshold(WORKER_GC_THRESHOLD)
     configure_logging()
     with report_errors():
-        asyncio.run(run_worker(load_settings(Settings), create_production_services()))
+        uvloop.run(run_worker(load_settings(Settings), create_production_services()))
 
 
 @cli.command("migrate")
