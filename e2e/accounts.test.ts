@@ -17,7 +17,7 @@ const garita = setUpGarita();
 
 const waitForText = (page: Page, text: string) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
-const waitForGuestProfile = (page: Page) => waitForText(page, 'Haz tuya Garita');
+const waitForGuestProfile = (page: Page) => waitForText(page, 'Saca más de Garita');
 const readToken = (page: Page) => page.evaluate(() => localStorage.getItem('garita.token'));
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -35,7 +35,8 @@ export function SignInScreen() {
 
   return (
     <FormScreen
-      title={t`Inicia sesión`}
+      showLogo
+      title={t`Entra a Garita`}
       subtitle={request?.reason ?? t`Tus guardados, alertas y conversaciones van con tu cuenta.`}
       dismissIcon="close"
       headerAction={{
@@ -49,6 +50,7 @@ export function SignInScreen() {
         control={form.control}
         name="email"
         label={t`Correo`}
+ placeholder={t`tu@correo.com`}
         {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />

@@ -1,9 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
 import { useApi } from '@/lib/api/DataProvider';
 import { FormTextField } from '@/lib/components/FormTextField';
+import { Text } from '@/lib/components/Text';
+import { spacing } from '@/lib/theme/tokens';
 
 import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from './forms/field-schemas';
 import { FormScreen } from './forms/FormScreen';
@@ -39,6 +42,7 @@ export function SignUpScreen() {
 
   return (
     <FormScreen
+      showLogo
       title={t`Crea tu cuenta`}
       subtitle={t`Es gratis. Guarda artículos, recibe alertas y pregunta al asistente.`}
       dismissIcon="close"
@@ -61,6 +65,7 @@ export function SignUpScreen() {
         control={form.control}
         name="email"
         label={t`Correo`}
+ placeholder={t`tu@correo.com`}
         {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
@@ -72,13 +77,19 @@ export function SignUpScreen() {
         {...newPasswordInputProps}
         {...getLastFieldProps(form.submit)}
       />
+      <Text variant="caption" color="textSecondary" style={styles.consent}>
+        {t`Al crear tu cuenta aceptas los términos de uso y la política de privacidad.`}
+      </Text>
       <LinkRow
-        prompt={t`Al crear tu cuenta aceptas:`}
         links={[
-          { label: t`Términos`, onPress: openTerms },
-          { label: t`Privacidad`, onPress: openPrivacy },
+          { label: t`Ver términos`, onPress: openTerms },
+          { label: t`Ver privacidad`, onPress: openPrivacy },
         ]}
       />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  consent: { marginTop: spacing.sm, marginBottom: -spacing.md, paddingHorizontal: spacing.xs },
+});

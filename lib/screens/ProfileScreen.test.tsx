@@ -10,7 +10,7 @@ import { buildUser, STORED_TOKEN } from '@/lib/testing/session';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-const GUEST_HEADING = 'Haz tuya Garita';
+const GUEST_HEADING = 'Saca más de Garita';
 const INCORRECT_PASSWORD = 'La contraseña no es correcta.';
 const user = buildUser();
 

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/lib/components/Button';
+import { Logo } from '@/lib/components/Logo';
 import { Notice } from '@/lib/components/Notice';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { ScrollScreen } from '@/lib/components/ScrollScreen';
@@ -9,12 +10,15 @@ import { StackHeader } from '@/lib/components/StackHeader';
 import { Text } from '@/lib/components/Text';
 import { spacing } from '@/lib/theme/tokens';
 
+const LOGO_SIZE = 48;
+
 interface FormScreenProps extends Pick<
   ComponentProps<typeof StackHeader>,
   'dismissIcon' | 'onDismiss'
 > {
   title: string;
   subtitle: string;
+  showLogo?: boolean;
   headerAction?: { label: string; onPress: () => void };
   form: { submit: () => void; isSubmitting: boolean; errorMessage: string | undefined };
   submitLabel: string;
@@ -26,6 +30,7 @@ interface FormScreenProps extends Pick<
 export function FormScreen({
   title,
   subtitle,
+  showLogo = false,
   headerAction,
   form,
   submitLabel,
@@ -56,6 +61,7 @@ export function FormScreen({
 
   return (
     <ScrollScreen header={header} footer={footer} contentStyle={styles.content}>
+      {showLogo && <Logo size={LOGO_SIZE} />}
       <View style={styles.heading}>
         <Text role="heading" variant="screenTitle">
           {title}

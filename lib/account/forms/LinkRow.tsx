@@ -15,7 +15,7 @@ export function LinkRow({ prompt, links }: LinkRowProps) {
   return (
     <View style={styles.row}>
       {prompt ? (
-        <Text variant="caption" color="textTertiary">
+        <Text variant="caption" color="textTertiary" style={styles.prompt}>
           {prompt}
         </Text>
       ) : null}
@@ -31,9 +31,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
     marginVertical: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  prompt: { marginRight: -spacing.sm },
   link: { paddingHorizontal: 0 },
 });

@@ -56,7 +56,7 @@ function GuestHeader() {
   return (
     <View style={styles.guest}>
       <Text role="heading" variant="headline">
-        {t`Haz tuya Garita`}
+        {t`Saca más de Garita`}
       </Text>
       <Text color="textSecondary" style={styles.guestMessage}>
         {t`Con una cuenta gratis guardas artículos, recibes alertas de los datos clave y preguntas al asistente.`}
