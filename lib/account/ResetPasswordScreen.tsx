@@ -71,7 +71,7 @@ function EmailStep({ initialEmail, onCodeRequested }: EmailStepProps) {
         control={form.control}
         name="email"
         label={t`Correo`}
- placeholder={t`tu@correo.com`}
+        placeholder={t`tu@correo.com`}
         {...emailInputProps}
         {...getLastFieldProps(form.submit)}
       />

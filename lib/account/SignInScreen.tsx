@@ -50,7 +50,7 @@ export function SignInScreen() {
         control={form.control}
         name="email"
         label={t`Correo`}
- placeholder={t`tu@correo.com`}
+        placeholder={t`tu@correo.com`}
         {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />

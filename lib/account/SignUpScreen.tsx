@@ -65,7 +65,7 @@ export function SignUpScreen() {
         control={form.control}
         name="email"
         label={t`Correo`}
- placeholder={t`tu@correo.com`}
+        placeholder={t`tu@correo.com`}
         {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
