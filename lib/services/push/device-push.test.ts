@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createDevicePush } from './device-push';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },

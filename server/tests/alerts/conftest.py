@@ -2,9 +2,9 @@ from dataclasses import replace
 
 import pytest
 
+from dev.mock_push_servers import MockApns, MockFcm
 from garita.alerts.production import PushSettings, create_push_gateway
 from garita.worker import create_worker
-from tests.alerts.mock_push_servers import MockApns, MockFcm
 
 
 @pytest.fixture

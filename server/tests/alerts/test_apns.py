@@ -4,6 +4,7 @@ import jwt
 import pytest
 import time_machine
 
+from dev.mock_push_servers import MockResponse, build_apns_error
 from garita.alerts.gateway import (
     Accepted,
     DevicePlatform,
@@ -12,7 +13,6 @@ from garita.alerts.gateway import (
     TokenRefused,
     Unregistered,
 )
-from tests.alerts.mock_push_servers import MockResponse, build_apns_error
 from tests.factories.alerts import build_notification
 
 

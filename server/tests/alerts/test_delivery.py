@@ -7,6 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from sqlalchemy import delete, select
 
+from dev.mock_push_servers import MockResponse, build_apns_error, build_fcm_error
 from garita.accounts.models import AuthSession
 from garita.alerts.delivery import calculate_retry_delay, enqueue_batches
 from garita.alerts.gateway import DevicePlatform
@@ -14,7 +15,6 @@ from garita.alerts.models import DeviceToken
 from garita.core.clock import get_current_time
 from garita.core.outbox import OutboxMessage
 from garita.worker import create_worker
-from tests.alerts.mock_push_servers import MockResponse, build_apns_error, build_fcm_error
 from tests.factories.alerts import build_notification, create_device, enqueue_cpi_alert
 
 

@@ -8,11 +8,11 @@ from contextlib import asynccontextmanager
 
 import pytest
 
+from dev.mock_push_servers import MockResponse
 from garita.alerts.delivery import BATCH_SIZE
 from garita.alerts.fan_out import PAGE_SIZE
 from garita.alerts.gateway import DevicePlatform
 from garita.alerts.jobs import BATCH_CONCURRENCY
-from tests.alerts.mock_push_servers import MockResponse
 from tests.factories.alerts import create_device, create_devices, enqueue_cpi_alert
 from tests.helpers.server import wait_until
 

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
+from dev.mock_push_servers import MockResponse, build_fcm_error
 from garita.alerts.gateway import (
     Accepted,
     DevicePlatform,
@@ -11,7 +12,6 @@ from garita.alerts.gateway import (
     TokenRefused,
     Unregistered,
 )
-from tests.alerts.mock_push_servers import MockResponse, build_fcm_error
 from tests.factories.alerts import build_notification
 
 CURRENT_TIME = datetime(2027, 1, 13, 13, 30, tzinfo=UTC)
