@@ -10,7 +10,7 @@ import type {
 } from '@/lib/services/push/push-service';
 import { readStoredValue, writeStoredValue } from '@/lib/storage/stored-value';
 
-export const FAKE_PUSH_STORAGE_KEY = 'dev.push';
+const STORAGE_KEY = 'dev.push';
 const POLL_INTERVAL_MS = 1000;
 const MAX_DELIVERED_COUNT = 10;
 
@@ -44,7 +44,7 @@ function excludeId(notifications: FakeNotification[], id: string): FakeNotificat
  */
 export class FakePush implements PushService {
   private state = v.parse(stateSchema, {});
-  private readonly stateRestored = readStoredValue(FAKE_PUSH_STORAGE_KEY, stateSchema).then(
+  private readonly stateRestored = readStoredValue(STORAGE_KEY, stateSchema).then(
     (storedState) => this.setState(storedState ?? this.state),
   );
   private readonly stateListeners = new Set<() => void>();
@@ -189,6 +189,6 @@ export class FakePush implements PushService {
   private setState(changes: Partial<FakePushState>): Promise<void> {
     this.state = { ...this.state, ...changes };
     this.stateListeners.forEach((listener) => listener());
-    return writeStoredValue(FAKE_PUSH_STORAGE_KEY, this.state);
+    return writeStoredValue(STORAGE_KEY, this.state);
   }
 }

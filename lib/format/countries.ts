@@ -21,7 +21,7 @@ const COUNTRY_NAMES: Record<string, MessageDescriptor> = {
   CN: msg`China`,
   AU: msg`Australia`,
   NZ: msg`Nueva Zelanda`,
-  UN: msg`Mundial`,
+  UN: msg`Internacional`,
 };
 
 /** The countries of the calendar's events. EU is the euro area and UN a worldwide event. */

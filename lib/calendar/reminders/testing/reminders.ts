@@ -2,6 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Schemas } from '@/lib/api/api-types';
 
+import { buildEvent } from '../../testing/calendar-events';
+
 export const CURRENT_TIME = new Date('2027-01-13T13:00:00Z');
 
 export function getTimeAfter(minutes: number): Date {
@@ -14,24 +16,7 @@ export function buildReminder(
   minutesAhead: number,
   eventFields: Partial<Schemas['CalendarEvent']> = {},
 ): Schemas['Reminder'] {
-  const event: Schemas['CalendarEvent'] = {
-    id,
-    datetimeUtc: getTimeAfter(minutesAhead).toISOString(),
-    timing: 'exact',
-    country: 'US',
-    currency: 'USD',
-    title: 'IPC mensual',
-    subject: 'IPC de EE. UU.',
-    explanation: '',
-    type: 'CPI',
-    importance: 3,
-    consensus: null,
-    previous: null,
-    actual: null,
-    summary: null,
-    surprise: null,
-    status: 'scheduled',
-    ...eventFields,
-  };
+  const datetimeUtc = getTimeAfter(minutesAhead).toISOString();
+  const event = buildEvent({ id, datetimeUtc, ...eventFields });
   return { event, minutesBefore: 15 };
 }

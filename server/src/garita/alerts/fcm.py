@@ -4,11 +4,12 @@ import asyncio
 import json
 from collections.abc import Sequence
 from datetime import datetime
-from functools import cached_property, partial
+from functools import cached_property
 from http import HTTPStatus
 
 import aiohttp
 from pydantic import BaseModel, Field, ValidationError
+from pydantic_core import to_json
 
 from garita.alerts.gateway import (
     Accepted,
@@ -95,7 +96,6 @@ class FcmClient:
             connector=aiohttp.TCPConnector(limit=MAX_CONNECTION_COUNT),
             timeout=aiohttp.ClientTimeout(total=self._timeout_seconds),
             cookie_jar=aiohttp.DummyCookieJar(),
-            json_serialize=partial(json.dumps, ensure_ascii=False),
         )
 
     async def send_notification(
@@ -107,7 +107,7 @@ class FcmClient:
             return [TemporaryFailure(str(error), SERVER_ERROR_DELAY_SECONDS)] * len(tokens)
 
         sent_at = get_current_time()
-        headers = {"Authorization": f"Bearer {access_token}"}
+        headers = {"Authorization": f"Bearer {access_token}", "Content-Type": "application/json"}
         message = build_message(notification, sent_at)
         return await asyncio.gather(
             *(self._post({**message, "token": token}, headers, sent_at) for token in tokens)
@@ -119,10 +119,9 @@ class FcmClient:
     async def _post(
         self, message: dict[str, object], headers: dict[str, str], sent_at: datetime
     ) -> PushResult:
+        payload = to_json({"message": message})
         try:
-            async with self._session.post(
-                self._url, json={"message": message}, headers=headers
-            ) as response:
+            async with self._session.post(self._url, data=payload, headers=headers) as response:
                 content = await response.read()
         except (aiohttp.ClientError, TimeoutError) as error:
             return TemporaryFailure(type(error).__name__, RECONNECT_DELAY_SECONDS)
