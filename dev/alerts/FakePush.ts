@@ -44,8 +44,8 @@ function excludeId(notifications: FakeNotification[], id: string): FakeNotificat
  */
 export class FakePush implements PushService {
   private state = v.parse(stateSchema, {});
-  private readonly stateRestored = readStoredValue(STORAGE_KEY, stateSchema).then(
-    (storedState) => this.setState(storedState ?? this.state),
+  private readonly stateRestored = readStoredValue(STORAGE_KEY, stateSchema).then((storedState) =>
+    this.setState(storedState ?? this.state),
   );
   private readonly stateListeners = new Set<() => void>();
   private readonly deliveryListeners = new Set<(notification: FakeNotification) => void>();

@@ -22,10 +22,7 @@ export async function getPushState(page: Page): Promise<FakePushState> {
   return JSON.parse(await page.evaluate((key) => localStorage[key], PUSH_STORAGE_KEY));
 }
 
-/**
- * Inserts a US CPI event that no other shares an instant with, and returns its id. The response
- * cache is not invalidated, so read it first by id, with `/calendar?eventId=` or `/events/`.
- */
+/** Inserts a US CPI event, invalidates the cached calendar, and returns the event's id. */
 export async function insertCpiEvent(garita: Garita, minutesAhead: number): Promise<string> {
   const eventId = randomUUID();
   await garita.server.runSql(
@@ -34,7 +31,8 @@ export async function insertCpiEvent(garita: Garita, minutesAhead: number): Prom
      SELECT '${eventId}', id, '2000-01-02', (SELECT count(*) FROM economic_events),
        date_trunc('second', now()) + interval '${minutesAhead} minutes',
        'exact', 3, '0.3%', '0.2%', 'scheduled'
-     FROM indicators WHERE currency = 'USD' AND source_title = 'CPI m/m'`,
+     FROM indicators WHERE currency = 'USD' AND source_title = 'CPI m/m';
+     NOTIFY response_invalidations, 'calendar'`,
   );
   return eventId;
 }
