@@ -1,13 +1,12 @@
-"""An article's HTML body, and the values derived from it."""
+"""Values derived from an article's sanitized HTML body."""
 
 import math
-import re
 import textwrap
 from dataclasses import dataclass
 
 from selectolax.lexbor import LexborHTMLParser
 
-from garita.core.html import extract_text, sanitize_html
+from garita.core.html import extract_text
 
 WORDS_PER_MINUTE = 200
 MAX_SECTION_COUNT = 4
@@ -15,30 +14,11 @@ MAX_SECTION_TEXT_LENGTH = 220
 
 HEADING_TAGS = {"h2", "h3"}
 
-PARAGRAPH_PATTERN = re.compile(r"<p>.*?</p>", re.DOTALL)
-BLANK_LINE_PATTERN = re.compile(r"(?:<br>){2,}|(?<=<p>)<br>")
-
 
 @dataclass(frozen=True)
 class Section:
     heading: str
     text: str
-
-
-def clean_body(html: str) -> str:
-    """Sanitize html, and turn each blank line into a paragraph boundary.
-
-    Trix writes Enter as <br>, so what an editor sees as two paragraphs arrives as one.
-    """
-    split_html = PARAGRAPH_PATTERN.sub(
-        lambda paragraph: BLANK_LINE_PATTERN.sub("</p><p>", paragraph[0]), sanitize_html(html)
-    )
-    # Parsing closes and reopens an inline element that the split cut in two.
-    body = LexborHTMLParser(f"<body>{split_html}").css("body")[0]
-    for paragraph in body.css("body > p"):
-        if not paragraph.text().strip():
-            paragraph.decompose()
-    return sanitize_html(body.inner_html or "")
 
 
 def calculate_reading_minutes(html: str) -> int:

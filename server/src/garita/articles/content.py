@@ -4,9 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from decimal import Decimal
 
-from garita.articles.body import clean_body
 from garita.articles.models import ArticleCategory, ArticleKind, LevelKind
-from garita.core.html import extract_text
+from garita.core.html import extract_text, sanitize_html
 
 MAX_TITLE_LENGTH = 140
 MAX_SUMMARY_LENGTH = 300
@@ -45,7 +44,7 @@ def clean_content(content: ArticleContent) -> ArticleContent:
         title=_collapse_whitespace(content.title),
         summary=_collapse_whitespace(content.summary),
         author_role=_collapse_whitespace(content.author_role),
-        body=clean_body(content.body),
+        body=sanitize_html(content.body),
         levels=[
             replace(level, label=_collapse_whitespace(level.label)) for level in content.levels
         ],

@@ -84,7 +84,9 @@ class NumberField(Field):
     def _value(self) -> str:
         if self.raw_data:
             return str(self.raw_data[0])
-        return "" if self.data is None else format_decimal(self.data)
+        text = "" if self.data is None else format_decimal(self.data)
+        # A stored 157.125 must read back, and exactly three decimals look like a digit group.
+        return f"{text}0" if len(text.partition(".")[2]) == 3 else text
 
 
 class _RichTextWidget:

@@ -1,7 +1,8 @@
 /* Behaviour that console pages opt in to with data attributes. */
 
 const MEGABYTE = 1024 * 1024;
-let hasUnsavedChanges = false;
+// A form that shows an error holds the input of a refused save.
+let hasUnsavedChanges = document.querySelector('[data-warn-unsaved] [role=alert]') !== null;
 
 function validateFileSize(input) {
   const maxSize = Number(input.dataset.maxSize);
