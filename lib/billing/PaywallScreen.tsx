@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { Button } from '@/lib/components/Button';
 import { Logo } from '@/lib/components/Logo';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
+import { PremiumMark } from '@/lib/components/PremiumMark';
 import { ScrollScreen } from '@/lib/components/ScrollScreen';
 import { StackHeader } from '@/lib/components/StackHeader';
 import { Text } from '@/lib/components/Text';
@@ -23,6 +24,9 @@ import { RenewalTerms } from './RenewalTerms';
 import { useBillingActions } from './use-billing-actions';
 import { usePremiumAccess } from './use-premium-access';
 
+// In a shorter window the benefits would push the prices out of view, so they go after them.
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
 export function PaywallScreen() {
   const { t } = useLingui();
   const isOnline = useIsOnline();
@@ -31,6 +35,8 @@ export function PaywallScreen() {
   const plansQuery = usePlansQuery();
   const { purchasePlan, restorePurchases, runningAction, outcome } = useBillingActions();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
 
   if (isPremium && entitlement) {
     return <PurchaseSuccess entitlement={entitlement} />;
@@ -74,12 +80,12 @@ export function PaywallScreen() {
   return (
     <ScrollScreen header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.heading}>
-        <Logo premium size={52} />
-        <Text role="heading" variant="screenTitle">
+        {isCompact ? <PremiumMark locked={false} /> : <Logo premium size={52} />}
+        <Text role="heading" variant={isCompact ? 'headline' : 'screenTitle'}>
           {t`Aprende a operar con acompañamiento`}
         </Text>
       </View>
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {selectedPlan ? (
         <PlanPicker
           plans={plans}
@@ -90,11 +96,12 @@ export function PaywallScreen() {
       ) : (
         <PlansPlaceholder query={plansQuery} />
       )}
+      {isCompact && <BenefitList />}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0, paddingBottom: spacing.sm },
+  content: { paddingBottom: spacing.sm },
   heading: { gap: spacing.md },
 });

@@ -19,9 +19,9 @@ from garita.core.settings import EnvironmentSettings, load_settings
 
 
 class BillingSettings(EnvironmentSettings):
-    app_store_bundle_id: str = "app.garita.mobile"
+    app_store_bundle_id: str = "com.garita.app"
     app_store_root_certificate_path: FilePath | None = None
-    play_package_name: str = "app.garita.mobile"
+    play_package_name: str = "com.garita.app"
     play_service_account_path: FilePath | None = None
     play_notification_audience: str | None = None
     play_notification_sender: str | None = None
