@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/lib/api/use-is-online';
+import { getSurpriseLabel } from '@/lib/calendar/event-labels';
+import { openEvent } from '@/lib/calendar/open-event';
 import { ChangeLabel } from '@/lib/components/ChangeLabel';
 import { Notice } from '@/lib/components/Notice';
 import { PressableScale } from '@/lib/components/PressableScale';
@@ -76,21 +77,17 @@ export function GoldReactions({ eventId }: { eventId: string }) {
 function ReactionRow({ reaction }: { reaction: GoldReaction }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { eventId, datetimeUtc, actual, surprise, changePct, sparkline } = reaction;
+  const { eventId, datetimeUtc, actual, consensus, surprise, changePct, sparkline } = reaction;
   const title = [formatShortDate(datetimeUtc), actual].filter(Boolean).join(' · ');
-  const surpriseLabels = {
-    above: t`Por encima del consenso`,
-    below: t`Por debajo del consenso`,
-    in_line: t`En línea con el consenso`,
-  };
-  const surpriseLabel = (surprise && surpriseLabels[surprise]) ?? t`Sin consenso`;
+  const surpriseLabel =
+    getSurpriseLabel(surprise) ?? (consensus ? t`Consenso ${consensus}` : t`Sin consenso`);
   const move = changePct === null ? t`sin precios` : describeChange(changePct);
 
   return (
     <PressableScale
       aria-label={t`${title}, ${surpriseLabel}. Oro: ${move}`}
       pressedScale={0.99}
-      onPress={() => router.push({ pathname: '/events/[id]', params: { id: eventId } })}
+      onPress={() => openEvent(eventId)}
       style={styles.row}
     >
       <View style={styles.release}>

@@ -14,7 +14,7 @@ import { describeQuote, formatPrice } from './quote-format';
 import { useQuoteQuery } from './quotes-query';
 
 const SKELETON_HEIGHTS = {
-  large: textStyles.display.lineHeight,
+  large: textStyles.display.lineHeight + textStyles.bodyStrong.lineHeight,
   small: textStyles.screenTitle.lineHeight,
 };
 

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useArticle } from '@/lib/articles/use-article';
 import { EmptyState } from '@/lib/components/EmptyState';
@@ -23,11 +23,13 @@ import { PriceChart } from './PriceChart';
 import { SymbolPicker } from './SymbolPicker';
 
 const NO_LEVELS: ChartLevel[] = [];
+const SHORT_WINDOW_HEIGHT = 700;
 
 export function ChartScreen() {
   const { t } = useLingui();
   const params = useLocalSearchParams<{ symbol?: string; articleId?: string }>();
   const symbol = String(params.symbol || GOLD_SYMBOL).toUpperCase();
+  const { height: windowHeight } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'symbols' | 'help' | null>(null);
   const { data: instruments } = useInstrumentsQuery();
   const instrument = instruments?.items.find((item) => item.symbol === symbol);
@@ -52,6 +54,8 @@ export function ChartScreen() {
 
   return (
     <Screen header={header}>
+      {/* From iOS 26 a swipe anywhere goes back, which would take over dragging the chart. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {instruments && !instrument ? (
         <EmptyState
           illustration="chart"
@@ -74,7 +78,10 @@ export function ChartScreen() {
               </Text>
               <Icon name="chevron-down" color="positive" />
             </PressableScale>
-            <QuoteHero symbol={symbol} size="large" />
+            <QuoteHero
+              symbol={symbol}
+              size={windowHeight < SHORT_WINDOW_HEIGHT ? 'small' : 'large'}
+            />
           </View>
           {params.articleId ? (
             <ChartWithLevels articleId={params.articleId} symbol={symbol} />

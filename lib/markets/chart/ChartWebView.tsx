@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/event-stream';
 import { useApi } from '@/lib/api/DataProvider';
+import { openEvent } from '@/lib/calendar/open-event';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
 import { uses24HourClock } from '@/lib/format/dates';
@@ -72,7 +72,7 @@ export function ChartWebView({
       case 'timeframeChanged':
         return onTimeframeChange(message.timeframe);
       case 'openEvent':
-        return router.push({ pathname: '/events/[id]', params: { id: message.eventId } });
+        return openEvent(message.eventId);
     }
   }
 

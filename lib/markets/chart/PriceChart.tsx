@@ -70,7 +70,7 @@ function UnavailableChart({ layout, levels, onRetry }: PriceChartProps & { onRet
   const title = onRetry ? t`No pudimos cargar el gráfico` : t`El gráfico necesita conexión`;
   const message = onRetry
     ? t`Intenta de nuevo en un momento.`
-    : t`Se cargará solo cuando vuelva la conexión.`;
+    : t`Se cargará cuando vuelva la conexión.`;
   const action = onRetry && { label: t`Reintentar`, onPress: onRetry };
 
   if (layout === 'compact') {

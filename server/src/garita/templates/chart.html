@@ -1,3 +1,11 @@
+{% set illustration %}
+  <svg viewBox="0 0 96 72" aria-hidden="true">
+    <path d="M20 22v44M48 6v46M76 16v44" />
+    <rect x="11" y="32" width="18" height="24" rx="4" />
+    <rect x="39" y="14" width="18" height="28" rx="4" />
+    <rect x="67" y="26" width="18" height="22" rx="4" />
+  </svg>
+{% endset -%}
 <!doctype html>
 <html lang="es-PR" data-theme="{{ theme }}">
   <head>
@@ -28,16 +36,12 @@
       <div id="chart" role="img" aria-label="Gráfico de velas de {{ instrument.name }}"></div>
       <div class="state" data-state="loading" role="progressbar" aria-label="Cargando el gráfico"></div>
       <div class="state" data-state="empty" role="status">
-        <svg viewBox="0 0 96 72" aria-hidden="true">
-          <path d="M20 22v44M48 6v46M76 16v44" />
-          <rect x="11" y="32" width="18" height="24" rx="4" />
-          <rect x="39" y="14" width="18" height="28" rx="4" />
-          <rect x="67" y="26" width="18" height="22" rx="4" />
-        </svg>
+        {{ illustration }}
         <h1>Aún no hay velas de {{ instrument.symbol }}</h1>
         <p>Aparecerán al llegar los precios.<span class="full-only"> Prueba otra temporalidad.</span></p>
       </div>
       <div class="state" data-state="error" role="alert">
+        {{ illustration }}
         <h1>No pudimos cargar el gráfico</h1>
         <p>Revisa tu conexión e intenta de nuevo.</p>
         <button id="retry" type="button">Reintentar</button>

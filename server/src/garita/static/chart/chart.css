@@ -16,6 +16,7 @@ body {
   flex-direction: column;
   font-size: 13px;
   line-height: 18px;
+  touch-action: pan-x pan-y;
   -webkit-user-select: none;
   user-select: none;
   -webkit-tap-highlight-color: transparent;
@@ -115,6 +116,10 @@ button:active {
   line-height: 22px;
 }
 
+[data-layout='compact'] .state svg {
+  display: none;
+}
+
 #retry {
   margin-top: 8px;
   padding: 0 24px;
@@ -127,8 +132,9 @@ button:active {
 #release-menu {
   position: absolute;
   z-index: 3;
-  inset: auto 20px 32px;
-  max-height: 75%;
+  /* Above the markers, so that the click which follows a tap does not land on an item. */
+  inset: auto 20px 76px;
+  max-height: calc(100% - 76px);
   overflow-y: auto;
   padding: 0 16px;
   border: 1px solid var(--outline-variant);

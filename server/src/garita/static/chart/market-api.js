@@ -40,18 +40,31 @@ export async function fetchReleases(symbol, startTime, endTime) {
   return items.map((item) => ({ ...item, time: Date.parse(item.datetimeUtc) }));
 }
 
-/** `onStale` runs when the stream connects or the calendar changes: loaded data may be outdated. */
-export function subscribeToUpdates(symbol, handlers) {
-  const source = new EventSource('/updates/stream');
-  source.onmessage = (event) => {
+/**
+ * Follows the update stream while the page is visible.
+ * `onStale` runs when the stream connects or the calendar changes: loaded data may be outdated.
+ */
+export function subscribeToUpdates(symbol, { onQuote, onStale }) {
+  let source;
+
+  function handleMessage(event) {
     const update = JSON.parse(event.data);
-    if (update.type === 'ready' || update.type === 'calendar') handlers.onStale();
+    if (update.type === 'ready' || update.type === 'calendar') onStale();
     const quote = update.type === 'quotes' && update.quotes.find((item) => item.symbol === symbol);
-    if (quote) handlers.onQuote({ time: Date.parse(quote.asOf), price: Number(quote.price) });
-  };
-  source.onerror = () => {
-    // EventSource retries a dropped connection itself, but not an error status.
-    if (source.readyState !== EventSource.CLOSED) return;
-    setTimeout(() => subscribeToUpdates(symbol, handlers), RECONNECT_DELAY_MS);
-  };
+    if (quote) onQuote({ time: Date.parse(quote.asOf), price: Number(quote.price) });
+  }
+
+  function resetConnection() {
+    source?.close();
+    if (document.hidden) return;
+    source = new EventSource('/updates/stream');
+    source.onmessage = handleMessage;
+    source.onerror = () => {
+      // EventSource retries a dropped connection itself, but not an error status.
+      if (source.readyState === EventSource.CLOSED) setTimeout(resetConnection, RECONNECT_DELAY_MS);
+    };
+  }
+
+  document.addEventListener('visibilitychange', resetConnection);
+  resetConnection();
 }
