@@ -79,7 +79,7 @@ test('a week imported in the console shows in the zones of San Juan and Madrid',
   await getRow(sanJuan, /^IPC mensual, Estados Unidos, 8:30\sa\.\sm\..*Consenso 0\.5%/).waitFor();
   await getRow(sanJuan, /^Balanza comercial, Japón, 7:50\sp\.\sm\./).waitFor();
 
-  const madrid = await openPastWeek('Europe/Madrid', 'es-ES');
+  const madrid = await openPastWeek('Europe/Madrid', 'es-ES-u-hc-h23');
   await getRow(madrid, /^IPC mensual, Estados Unidos, 14:30/).waitFor();
   await getRow(madrid, /^Balanza comercial, Japón, 01:50/).waitFor();
   await getRow(madrid, /^Feriado bancario, Japón, Todo el día/).waitFor();
@@ -124,4 +124,17 @@ test('a link with eventId scrolls to an event of another week that the filter hi
     const box = await row.boundingBox();
     return box && tabBar && box.y > 0 && box.y + box.height <= tabBar.y;
   });
+});
+
+test('the day strip follows the scrolled list', async () => {
+  const page = await garita.openApp({ path: '/calendar' });
+  await getRow(page, /^Semana siguiente/).click();
+  await getRow(page, /^PMI manufacturero ISM/).hover();
+
+  await page.mouse.wheel(0, 5000);
+
+  await page
+    .getByRole('button', { name: /^(jueves|viernes) \d/ })
+    .and(page.locator('[aria-selected=true]'))
+    .waitFor();
 });

@@ -34,7 +34,7 @@ async function uploadCalendar(page: Page, lines: string[]) {
 
 const calendarScenes: Scene[] = [
   { name: 'week' },
-  { name: 'week-madrid', timeZone: 'Europe/Madrid', locale: 'es-ES' },
+  { name: 'week-madrid', timeZone: 'Europe/Madrid', locale: 'es-ES-u-hc-h23' },
   { name: 'focused-event', prepare: createEventVisitor('/calendar?eventId=', 'Retail Sales m/m') },
   {
     name: 'cancelled-and-tentative',
@@ -94,6 +94,7 @@ const eventScenes: Scene[] = [
   },
   { name: 'event-missing', path: '/events/unknown' },
   { name: 'next-event-banner', path: '/' },
+  { name: 'calculator-warning', path: '/calculator' },
 ];
 
 const consoleScenes: Scene[] = [

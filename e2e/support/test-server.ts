@@ -63,6 +63,11 @@ export class TestServer {
     return stdout.trim();
   }
 
+  /** Starts one more API process on the same database, and returns its URL. */
+  async startApiProcess(): Promise<string> {
+    return this.startApiOnPort(await getPort());
+  }
+
   async stop(): Promise<void> {
     const runningProcesses = this.processes.filter(isRunning);
     const exits = runningProcesses.map((child) => once(child, 'exit'));
@@ -74,24 +79,33 @@ export class TestServer {
 
   private async startProcesses(): Promise<void> {
     await this.runCommand('python', '-m', 'dev', 'prepare');
-    mkdirSync(path.dirname(this.logPath), { recursive: true });
-    const logFile = openSync(this.logPath, 'a');
-    for (const command of [['api', `--port=${this.port}`], ['worker']]) {
-      const child = spawn('poetry', [...POETRY_RUN, 'python', '-m', 'dev', ...command], {
-        env: this.environment,
-        stdio: ['ignore', logFile, logFile],
-      });
-      process.once('exit', () => child.kill('SIGKILL'));
-      this.processes.push(child);
-    }
-    await waitUntil(`${this.apiUrl} is healthy`, () => this.checkHealth(), START_TIMEOUT_MS);
+    this.spawnProcess('worker');
+    await this.startApiOnPort(this.port);
   }
 
-  private async checkHealth(): Promise<boolean> {
+  private async startApiOnPort(port: number): Promise<string> {
+    const apiUrl = `http://127.0.0.1:${port}`;
+    this.spawnProcess('api', `--port=${port}`);
+    await waitUntil(`${apiUrl} is healthy`, () => this.checkHealth(apiUrl), START_TIMEOUT_MS);
+    return apiUrl;
+  }
+
+  private spawnProcess(...command: string[]): void {
+    mkdirSync(path.dirname(this.logPath), { recursive: true });
+    const logFile = openSync(this.logPath, 'a');
+    const child = spawn('poetry', [...POETRY_RUN, 'python', '-m', 'dev', ...command], {
+      env: this.environment,
+      stdio: ['ignore', logFile, logFile],
+    });
+    process.once('exit', () => child.kill('SIGKILL'));
+    this.processes.push(child);
+  }
+
+  private async checkHealth(apiUrl: string): Promise<boolean> {
     if (!this.processes.every(isRunning)) {
       throw new Error(`A server process exited at start; see ${this.logPath}`);
     }
-    const response = await fetch(`${this.apiUrl}/health`).catch(() => null);
+    const response = await fetch(`${apiUrl}/health`).catch(() => null);
     return response?.ok ?? false;
   }
 }

@@ -116,11 +116,11 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
   noEvents: {
     marginHorizontal: GUTTER,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

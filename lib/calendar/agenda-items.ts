@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { toDate } from '@/lib/format/dates';
 
@@ -25,8 +26,10 @@ export function buildAgendaItems(
   weekStart: Date,
   now: Date,
 ): AgendaItem[] {
+  const dayTimes = events.map((event) => getEventDay(event).getTime());
   return listWeekDays(weekStart).flatMap((day) => {
-    const dayEvents = events.filter((event) => isSameDay(getEventDay(event), day));
+    const dayTime = startOfDay(day).getTime();
+    const dayEvents = events.filter((_event, index) => dayTimes[index] === dayTime);
     return buildDayItems(dayEvents, day, now);
   });
 }

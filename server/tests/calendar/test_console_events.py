@@ -79,6 +79,16 @@ async def test_cancel_and_restore_apply_only_to_unreleased_events(
     assert (response.status_code, event.status) == (200, expected_status)
 
 
+async def test_retract_returns_a_released_event_to_scheduled(console, session):
+    event = await create_event(session, status=EventStatus.RELEASED, actual="0.4%")
+
+    response = await console.post(f"/economic-event/retract/{event.id}")
+
+    await session.refresh(event)
+    assert (event.status, event.actual) == (EventStatus.SCHEDULED, None)
+    assert "Retirado 0.4%" in parse_page(response).css_first("tbody").text()
+
+
 async def test_list_shows_the_week_of_the_given_date(console, session):
     await create_event(session, title="<i>Esta</i>", datetime_utc=RELEASE_TIME)
     await create_event(session, title="Otra", datetime_utc=RELEASE_TIME.replace(day=20))

@@ -65,6 +65,14 @@ async def test_import_ignores_zeros_that_a_spreadsheet_added(session):
     assert event.consensus == "0.3%"
 
 
+async def test_blank_figure_keeps_the_stored_one(session):
+    await import_lines(session, CPI_LINE)
+
+    [event] = await import_lines(session, CPI_LINE.replace("0.3%", ""))
+
+    assert event.consensus == "0.3%"
+
+
 async def test_changed_time_moves_the_event_and_keeps_its_id(session):
     [original_event] = await import_lines(session, CPI_LINE)
 

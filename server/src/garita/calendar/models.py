@@ -31,6 +31,7 @@ class ChangeKind(StrEnum):
     EDITED = "edited"
     RELEASED = "released"
     REVISED = "revised"
+    RETRACTED = "retracted"
     CANCELLED = "cancelled"
     RESTORED = "restored"
 

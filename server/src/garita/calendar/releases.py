@@ -78,6 +78,21 @@ async def release_events(
     return events
 
 
+async def retract_release(session: AsyncSession, event_id: UUID, author: str) -> None:
+    """Undo a result that was entered for the wrong event. An alert that was sent stays sent."""
+    [event] = await lock_events(session, [event_id])
+    if event.is_released:
+        description = _describe_result(EventResult(event.actual, event.summary))
+        record_change(session, event, ChangeKind.RETRACTED, author, description)
+        event.status = EventStatus.SCHEDULED
+        event.actual = event.summary = event.released_at = None
+        await publish_calendar_change(session)
+
+
+def _describe_result(result: EventResult) -> str:
+    return " · ".join(filter(None, result))
+
+
 def _normalize_results(
     events: list[EconomicEvent], results: Mapping[UUID, EventResult]
 ) -> dict[EconomicEvent, EventResult]:
@@ -145,7 +160,7 @@ def _require_plausible_results(new_results: Mapping[EconomicEvent, EventResult])
 def _apply_result(
     session: AsyncSession, event: EconomicEvent, result: EventResult, author: str
 ) -> None:
-    description = " · ".join(filter(None, result))
+    description = _describe_result(result)
     if not event.is_released:
         _mark_released(event)
         record_change(session, event, ChangeKind.RELEASED, author, description)

@@ -24,7 +24,7 @@ class EventTiming(StrEnum):
 TIME_PATTERNS = {
     EventTiming.EXACT: "h:mm a",
     EventTiming.ALL_DAY: "'todo el día'",
-    EventTiming.TENTATIVE: "'hora por confirmar'",
+    EventTiming.TENTATIVE: "'por confirmar'",
 }
 
 
@@ -56,7 +56,7 @@ def format_time(schedule: Schedule) -> str:
 
 
 def format_day(schedule: Schedule) -> str:
-    return _format_instant(schedule.datetime_utc, "EEEE d 'de' MMMM").capitalize()
+    return _format_instant(schedule.datetime_utc, "EEEE d 'de' MMMM 'de' y").capitalize()
 
 
 def _format_instant(instant: datetime, pattern: str) -> str:

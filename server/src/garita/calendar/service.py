@@ -99,6 +99,7 @@ async def list_simultaneous_events(
     """Return the events of the same country and instant as event, cancelled ones excluded."""
     statement = select_events().where(
         EconomicEvent.datetime_utc == event.datetime_utc,
+        EconomicEvent.timing == event.timing,
         Indicator.country == event.country,
         EconomicEvent.status != EventStatus.CANCELLED,
     )

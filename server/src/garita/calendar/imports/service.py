@@ -1,7 +1,7 @@
 """Compares an export with the stored calendar, and applies the difference."""
 
 from collections import Counter
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 
 from sqlalchemy import func, select
@@ -135,8 +135,13 @@ async def _lock_stored_events(
 
 
 def _merge_details(stored_event: EconomicEvent | None, details: EventDetails) -> EventDetails:
-    """Keep the time at which a tentative event was released."""
-    is_tentative = details.schedule.timing == EventTiming.TENTATIVE
-    if stored_event and stored_event.is_released and is_tentative:
-        return replace(details, schedule=stored_event.schedule)
-    return details
+    """Keep what the file does not know: a blank figure, and a tentative event's release time."""
+    if stored_event is None:
+        return details
+    keeps_schedule = stored_event.is_released and details.schedule.timing == EventTiming.TENTATIVE
+    return EventDetails(
+        schedule=stored_event.schedule if keeps_schedule else details.schedule,
+        importance=details.importance,
+        consensus=details.consensus or stored_event.consensus,
+        previous=details.previous or stored_event.previous,
+    )

@@ -14,6 +14,7 @@ from wtforms import Form
 from garita.calendar import editing, service
 from garita.calendar.indicators import count_unreviewed_indicators, list_indicators
 from garita.calendar.models import EconomicEvent, Indicator
+from garita.calendar.releases import retract_release
 from garita.calendar.schedule import MAX_YEAR, MIN_YEAR, get_source_week, get_week_start
 from garita.console.calendar.event_form import EventForm, create_new_event_form, read_event_details
 from garita.console.calendar.labels import TEMPLATE_HELPERS
@@ -88,6 +89,10 @@ class EventView(ServiceModelView, model=EconomicEvent):
     @expose("/restore/{event_id:uuid}", methods=["POST"])
     async def restore_event(self, request: Request) -> Response:
         return await self._change_status(request, editing.restore_event, "Evento restablecido.")
+
+    @expose("/retract/{event_id:uuid}", methods=["POST"])
+    async def retract_result(self, request: Request) -> Response:
+        return await self._change_status(request, retract_release, "Resultado retirado.")
 
     async def _change_status(
         self,

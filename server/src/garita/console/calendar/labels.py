@@ -21,6 +21,7 @@ CHANGE_LABELS = {
     ChangeKind.EDITED: "Editado",
     ChangeKind.RELEASED: "Publicado",
     ChangeKind.REVISED: "Revisado",
+    ChangeKind.RETRACTED: "Retirado",
     ChangeKind.CANCELLED: "Cancelado",
     ChangeKind.RESTORED: "Restablecido",
 }

@@ -124,7 +124,7 @@ def _group_simultaneous_events(events: list[EconomicEvent]) -> list[EventGroup]:
     groups = defaultdict(list)
     for event in events:
         if event.status != EventStatus.CANCELLED:
-            groups[event.datetime_utc, event.country].append(event)
+            groups[event.schedule, event.country].append(event)
     return list(groups.values())
 
 

@@ -20,7 +20,9 @@ kbd { padding: 1px 6px; border: 1px solid var(--outline-variant); border-radius:
 .release-row dd { margin: 17px 0 0; font-size: 19px; font-weight: 700; font-variant-numeric: tabular-nums; }
 .release-actual { display: grid; gap: 4px; }
 .release-actual input { font-size: 19px; font-weight: 700; }
-.release-summary { display: grid; grid-column: 1 / -1; gap: 6px; }
+.release-summary, .release-row .field-error { grid-column: 1 / -1; }
+.release-row .field-error { font-size: 15px; text-align: right; }
+.release-row [aria-invalid]:focus-visible { outline-color: var(--negative); }
 .release-summary input:not([tabindex]) { border-color: var(--outline-variant); }
 
 .import-counts { display: grid; grid-template-columns: repeat(auto-fit, minmax(140px, 1fr)); gap: 12px; margin: 0 0 16px; }

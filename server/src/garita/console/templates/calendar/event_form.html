@@ -13,7 +13,13 @@
       <button class="button-outline">Restablecer evento</button>
     </form>
   {% elif obj %}
-    {% if not obj.is_released %}
+    {% if obj.is_released %}
+      <form method="post" action="{{ url_for('admin:view-economic-event-retract_result', event_id=obj.id) }}"
+            data-confirm="¿Retirar el resultado? El evento vuelve a estar programado. La alerta ya enviada no se retira ni se repite.">
+        {{ csrf_input(request) }}
+        <button class="button-text button-danger">Retirar resultado</button>
+      </form>
+    {% else %}
       <form method="post" action="{{ url_for('admin:view-economic-event-cancel_event', event_id=obj.id) }}"
             data-confirm="¿Cancelar este evento? Los lectores lo verán como cancelado.">
         {{ csrf_input(request) }}

@@ -40,12 +40,12 @@
           <span class="caption">{{ "Corregir" if event.actual else "Actual" }}{% if event.unit %} ({{ event.unit }}){% endif %}</span>
           {{ result_input(event, "actual", "Actual", has_figure) }}
         </label>
+        {% if event.id in row_errors %}
+          <p class="field-error" id="error-{{ event.id }}">{{ row_errors[event.id] }}</p>
+        {% endif %}
         <div class="release-summary">
           {{ result_input(event, "summary", "Resumen", not has_figure, maxlength=max_summary_length,
                           placeholder=event.summary or ("Resumen de una línea (opcional)" if has_figure else "Resumen de una línea")) }}
-          {% if event.id in row_errors %}
-            <p class="field-error" id="error-{{ event.id }}">{{ row_errors[event.id] }}</p>
-          {% endif %}
         </div>
       </div>
     {% endfor %}
