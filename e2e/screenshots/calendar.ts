@@ -34,7 +34,7 @@ async function uploadCalendar(page: Page, lines: string[]) {
 
 const calendarScenes: Scene[] = [
   { name: 'week' },
-  { name: 'week-madrid', timeZone: 'Europe/Madrid', locale: 'es-ES-u-hc-h23' },
+  { name: 'week-madrid', timeZone: 'Europe/Madrid' },
   { name: 'focused-event', prepare: createEventVisitor('/calendar?eventId=', 'Retail Sales m/m') },
   {
     name: 'cancelled-and-tentative',
@@ -65,7 +65,7 @@ const calendarScenes: Scene[] = [
   {
     name: 'offline',
     prepare: async (page: Page) => {
-      await page.getByText(/^Ahora/).waitFor();
+      await page.getByRole('button', { name: /, Importancia / }).first().waitFor();
       await setOffline(page, true);
     },
   },

@@ -53,7 +53,8 @@ export function Agenda() {
   const initialIndex = findInitialIndex(items, now, focusedEvent?.id);
   // A stored week may lack a focused event that was added later, until the week is refetched.
   const hasFocusedRow = events.some((event) => event.id === focusedEvent?.id);
-  const listKey = [getDayKey(weekStart), positionKey, hasFocusedRow].join('/');
+  // A new key reopens the list at its initial row, also when the app resumes on a later day.
+  const listKey = [getDayKey(weekStart), getDayKey(now), positionKey, hasFocusedRow].join('/');
 
   const listRef = useRef<AgendaListRef>(null);
   const [selection, setSelection] = useState<{ listKey: string; day: Date }>();

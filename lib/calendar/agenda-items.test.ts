@@ -61,8 +61,10 @@ describe('findInitialIndex', () => {
     expect(getInitialKey([buildEventAt('13:00')])).toBe('2027-01-13');
   });
 
-  it('opens at the two latest events of a busy day', () => {
-    expect(getInitialKey(busyMorning)).toBe('10:00');
+  it("opens at the leading row of a busy day's latest release", () => {
+    const simultaneousEvent = buildEventAt('11:00', { id: 'second-row' });
+
+    expect(getInitialKey([...busyMorning, simultaneousEvent])).toBe('11:00');
   });
 
   it('opens at the focused event', () => {

@@ -6,9 +6,6 @@ import { toDate } from '@/lib/format/dates';
 import { getEventDay, hasExactTime, type CalendarEvent } from './calendar-event';
 import { getDayKey, getWeekStart, listWeekDays } from './week';
 
-/** The list opens with this many rows above the current time, which hold the latest releases. */
-const ROWS_ABOVE_NOW = 2;
-
 export type AgendaItem = { key: string; day: Date } & (
   | { type: 'day' }
   | { type: 'now' }
@@ -62,14 +59,22 @@ export function findDayIndex(items: AgendaItem[], day: Date): number {
   return items.findIndex((item) => isSameDay(item.day, day));
 }
 
-/** The row at the top when the list opens: at the focused event, at today, or the first. */
+/** The row at the top when the list opens: the focused event, today's latest release, or a day. */
 export function findInitialIndex(items: AgendaItem[], now: Date, focusedEventId?: string): number {
   const focusedIndex = items.findIndex((item) => item.key === focusedEventId);
-  if (focusedIndex >= 0) {
-    return items[focusedIndex - 1]?.type === 'event' ? focusedIndex : focusedIndex - 1;
+  const eventIndex = focusedIndex >= 0 ? focusedIndex : findLatestReleaseIndex(items);
+  if (eventIndex < 0) {
+    return Math.max(0, findDayIndex(items, now));
   }
-  const nowIndex = items.findIndex((item) => item.type === 'now');
-  const todayIndex = findDayIndex(items, now);
-  const latestIndex = nowIndex - ROWS_ABOVE_NOW;
-  return Math.max(0, latestIndex > todayIndex + 1 ? latestIndex : todayIndex);
+  return items[eventIndex - 1]?.type === 'day' ? eventIndex - 1 : eventIndex;
+}
+
+/** The leading row of the events that share the last time before the "now" line, or -1. */
+function findLatestReleaseIndex(items: AgendaItem[]): number {
+  const lastPastItem = items[items.findIndex((item) => item.type === 'now') - 1];
+  if (lastPastItem?.type !== 'event' || !hasExactTime(lastPastItem.event)) {
+    return -1;
+  }
+  const { datetimeUtc } = lastPastItem.event;
+  return items.findIndex((item) => item.type === 'event' && item.event.datetimeUtc === datetimeUtc);
 }
