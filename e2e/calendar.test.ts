@@ -59,7 +59,9 @@ test('acceptance check 10: after one visit to Home, the calendar opens offline',
     .filter({ visible: true })
     .last()
     .waitFor();
-  await getRow(page, /, Importancia (alta|media|baja)/).first().click();
+  await getRow(page, /, Importancia (alta|media|baja)/)
+    .first()
+    .click();
   await page.getByRole('heading', { name: 'Qué significa' }).waitFor();
 });
 

@@ -65,7 +65,10 @@ const calendarScenes: Scene[] = [
   {
     name: 'offline',
     prepare: async (page: Page) => {
-      await page.getByRole('button', { name: /, Importancia / }).first().waitFor();
+      await page
+        .getByRole('button', { name: /, Importancia / })
+        .first()
+        .waitFor();
       await setOffline(page, true);
     },
   },
