@@ -11,12 +11,14 @@ from garita.calendar.commands import COMMANDS as CALENDAR_COMMANDS
 from garita.core.commands import report_errors, run_with_database
 from garita.core.logs import configure_logging
 from garita.core.migrations import upgrade_database
-from garita.core.settings import Settings, load_settings
+from garita.core.pages import STATIC_DIRECTORY
+from garita.core.settings import ConfigurationError, Settings, load_settings
 from garita.main import create_app
 from garita.markets.commands import COMMANDS as MARKETS_COMMANDS
 from garita.services import create_production_services
 from garita.worker import run_worker
 
+VENDOR_DIRECTORY = STATIC_DIRECTORY / "vendor"
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # At the default threshold, collection takes a third of the CPU with 1,000 pushes in flight.
 WORKER_GC_THRESHOLD = 50_000
@@ -35,6 +37,8 @@ def start_api(host: str, port: int) -> None:
     configure_logging()
     with report_errors():
         app = create_app(load_settings(Settings), create_production_services())
+        if not VENDOR_DIRECTORY.is_dir():
+            raise ConfigurationError(f"{VENDOR_DIRECTORY} is missing; run npm run copy:vendor")
     uvicorn.run(
         app,
         host=host,
