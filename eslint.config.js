@@ -61,7 +61,8 @@ const themeOnlySyntax = [
 
 module.exports = defineConfig([
   globalIgnores([
-    'server/',
+    'server/.venv/',
+    'server/src/garita/static/vendor/',
     '**/.cache/',
     '**/.expo/',
     '**/dist/',

@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.staticfiles import StaticFiles
 
 from garita.console.app import get_upload_limits, mount_console
 from garita.core.body_limit import BodyLimitMiddleware
@@ -14,7 +13,7 @@ from garita.core.cached_routes import CachedRoutesMiddleware
 from garita.core.database import Database
 from garita.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from garita.core.logs import RequestLogMiddleware
-from garita.core.pages import STATIC_DIRECTORY
+from garita.core.pages import STATIC_DIRECTORY, RevalidatedStaticFiles
 from garita.core.response_cache import SESSION_INFO_KEY, ResponseCache
 from garita.core.settings import Settings
 from garita.core.update_stream import UpdateStream
@@ -52,7 +51,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     for router in ROUTERS:
         app.include_router(router)
-    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    app.mount("/static", RevalidatedStaticFiles(directory=STATIC_DIRECTORY))
     mount_console(app, settings, database)
     add_error_handlers(app)
 

@@ -4,7 +4,10 @@ from collections.abc import Mapping
 from pathlib import Path
 
 from fastapi.responses import HTMLResponse
+from fastapi.staticfiles import StaticFiles
 from jinja2 import Environment, PackageLoader, StrictUndefined
+from starlette.responses import Response
+from starlette.types import Scope
 
 from garita.core.errors import DomainError
 
@@ -23,6 +26,15 @@ PAGE_HEADERS = {
 _environment = Environment(
     loader=PackageLoader("garita"), autoescape=True, undefined=StrictUndefined
 )
+
+
+class RevalidatedStaticFiles(StaticFiles):
+    """File names carry no version, so a client must check each file to never mix two releases."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = "no-cache"
+        return response
 
 
 def render_page(

@@ -7,7 +7,9 @@ let hasUnsavedChanges = document.querySelector('[data-warn-unsaved] [role=alert]
 function validateFileSize(input) {
   const maxSize = Number(input.dataset.maxSize);
   const isTooLarge = [...input.files].some((file) => file.size > maxSize);
-  input.setCustomValidity(isTooLarge ? `El archivo supera el máximo de ${maxSize / MEGABYTE} MB.` : '');
+  input.setCustomValidity(
+    isTooLarge ? `El archivo supera el máximo de ${maxSize / MEGABYTE} MB.` : '',
+  );
   input.reportValidity();
 }
 
