@@ -56,7 +56,7 @@ test('a lesson completed offline reaches the server after a relaunch online', as
   await setOffline(page, false);
 
   const token = await garita.createToken('premium');
-  await waitUntil(async () => {
+  await waitUntil('the server holds the progress', async () => {
     const progress = await garita.requestApi('GET', '/course/progress', { token });
     return progress.items.length === 1;
   });
