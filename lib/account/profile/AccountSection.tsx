@@ -31,7 +31,7 @@ export function AccountSection({ user }: { user: User }) {
         <ListRow
           icon="user"
           title={t`Nombre`}
-          value={user.displayName ?? t`Añadir`}
+          subtitle={user.displayName ?? t`Sin añadir`}
           onPress={() => setOpenOverlay('name')}
         />
         <ListRow

@@ -26,7 +26,7 @@ export function AppearanceRow() {
       <ListRow
         icon="moon"
         title={t`Apariencia`}
-        value={options[preference].title}
+        subtitle={options[preference].title}
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={t`Apariencia`} onClose={() => setIsOpen(false)}>
