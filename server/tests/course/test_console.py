@@ -113,3 +113,16 @@ async def test_invite_link_must_be_https(console, shipped_content, url):
     response = await console.submit("/hub", {"course_title": "Forex", "url": url})
 
     assert "https://" in parse_page(response).css_first("#url-error").text()
+
+
+async def test_stale_hub_form_does_not_restore_a_replaced_invite_link(
+    console, member_client, shipped_content
+):
+    stale_values = await console.read_hidden_values("/hub")
+    await console.submit("/hub", {"course_title": "Forex", "url": "https://example.com/nuevo"})
+
+    response = await console.post("/hub", {**stale_values, "course_title": "Oro", "url": ""})
+
+    assert "versión más reciente" in response.text
+    invite = (await member_client.get("/community/invite")).json()
+    assert invite == {"url": "https://example.com/nuevo"}

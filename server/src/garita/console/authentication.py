@@ -8,7 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
-from garita.accounts.auth_sessions import create_session_token, find_auth_session
+from garita.accounts.auth_sessions import (
+    create_session_token,
+    find_auth_session,
+    revoke_auth_session,
+)
 from garita.accounts.models import AuthSession
 from garita.accounts.service import authenticate_user
 from garita.console.context import begin_session, get_console_database, get_console_settings
@@ -55,7 +59,7 @@ class EditorAuthentication(AuthenticationBackend):
         await verify_csrf_token(request)
         async with begin_session(request) as session:
             if auth_session := await _find_console_session(request, session):
-                await session.delete(auth_session)
+                await revoke_auth_session(session, auth_session)
         request.session.clear()
         return RedirectResponse(request.url_for("admin:login"), 303)
 

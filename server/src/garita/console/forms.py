@@ -1,5 +1,6 @@
 """The form base class and the fields that console forms share."""
 
+from collections.abc import Container
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
@@ -14,6 +15,16 @@ from garita.core.errors import DomainError
 from garita.core.numbers import parse_decimal_text
 
 
+def split_error_messages(
+    error: DomainError, field_names: Container[str]
+) -> tuple[list[str], dict[str, str]]:
+    """Return the messages to show above a form, and the ones to show beside its field_names."""
+    field_errors = {name: text for name, text in error.fields.items() if name in field_names}
+    if field_errors:
+        return [], field_errors
+    return list(error.fields.values()) or [error.message], {}
+
+
 class ConsoleForm(Form):
     class Meta:
         locales = ["es"]
@@ -22,11 +33,10 @@ class ConsoleForm(Form):
 
     def add_error(self, error: DomainError) -> None:
         """Show error beside the fields that it names, or above the form."""
-        field_names = [name for name in error.fields if name in self]
-        for name in field_names:
-            self[name].errors = [*self[name].errors, error.fields[name]]
-        if not field_names:
-            self.form_errors.append(" ".join(error.fields.values()) or error.message)
+        form_errors, field_errors = split_error_messages(error, self.data)
+        self.form_errors.extend(form_errors)
+        for name, text in field_errors.items():
+            self[name].errors = [*self[name].errors, text]
 
 
 class TrimmedTextField(StringField):

@@ -61,7 +61,7 @@ class LessonView(ServiceModelView, model=Lesson):
     remove_label = "Eliminar"
 
     async def scaffold_form(self, rules: object = None) -> type[ConsoleForm]:
-        async with self.session_maker() as session:  # type: ignore[union-attr]
+        async with self.session_maker() as session:
             modules = await session.scalars(select(CourseModule).order_by(CourseModule.order))
             choices = [(module.id, module.title) for module in modules]
 
