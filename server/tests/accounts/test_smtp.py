@@ -9,7 +9,7 @@ import pytest
 from aiosmtpd.smtp import SMTP
 
 from garita.core.clock import get_current_time
-from garita.core.mail import SmtpMailer, SmtpSettings
+from garita.core.mail import Mail, SmtpMailer, SmtpSettings
 
 
 class Inbox:
@@ -75,3 +75,18 @@ async def test_refused_mail_is_sent_again(inbox, client, worker, user, time_mach
     await worker.drain_outbox()
 
     assert len(inbox.messages) == 1
+
+
+@pytest.mark.parametrize("subject", ["Duda =?utf-8?q?a=0ABcc:_eva@example.com?=", "ñ" * 120])
+async def test_subject_arrives_as_typed(inbox, services, subject):
+    await services.mailer.send_mail(Mail(recipient="ana@example.com", subject=subject, text="Hola"))
+
+    assert inbox.messages[0]["Subject"] == subject
+
+
+async def test_line_break_in_a_subject_adds_no_header(inbox, services):
+    subject = "Duda\r\nX-Injected: 1"
+
+    await services.mailer.send_mail(Mail(recipient="ana@example.com", subject=subject, text="Hola"))
+
+    assert inbox.messages[0]["Subject"] == "Duda X-Injected: 1"

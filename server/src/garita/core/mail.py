@@ -1,5 +1,6 @@
 """Plain-text mail, sent by the worker through the outbox."""
 
+from email.header import Header
 from typing import Any, Literal, Protocol
 from uuid import UUID
 
@@ -56,12 +57,16 @@ class SmtpMailer:
         await self._client.send_message(
             MessageSchema(
                 recipients=[NameEmail("", mail.recipient)],
-                # A line break in a subject would start another header.
-                subject=" ".join(mail.subject.split()),
+                subject=_encode_subject(mail.subject),
                 body=mail.text,
                 subtype=MessageType.plain,
             )
         )
+
+
+def _encode_subject(subject: str) -> str:
+    """Encode one line. ASCII is encoded too, or a client would decode a typed "=?utf-8?…?="."""
+    return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode()
 
 
 def create_mailer() -> Mailer | None:
