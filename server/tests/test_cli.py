@@ -29,3 +29,12 @@ def test_unreachable_database_gives_one_line(unused_tcp_port):
     [line] = result.output.splitlines()
     assert line.startswith("Error: cannot connect to PostgreSQL at DATABASE_URL")
     assert "hunter2" not in line
+
+
+def test_malformed_database_url_is_named_without_its_password():
+    database_url = "postgresql://garita:hunter/2@127.0.0.1/garita"
+
+    result = CliRunner().invoke(cli, ["migrate"], env={"DATABASE_URL": database_url})
+
+    assert "DATABASE_URL: the URL is malformed" in result.output
+    assert "hunter" not in result.output

@@ -9,7 +9,7 @@ from garita.accounts import jobs as accounts_jobs
 from garita.alerts import jobs as alerts_jobs
 from garita.articles import jobs as articles_jobs
 from garita.assistant import jobs as assistant_jobs
-from garita.core.jobs import Worker
+from garita.core.jobs import CLEANUP_INTERVAL_SECONDS, Worker
 from garita.core.mail import MAIL_KIND, deliver_mail
 from garita.core.outbox import delete_completed_messages
 from garita.core.rate_limits import delete_expired_counters
@@ -17,8 +17,6 @@ from garita.core.settings import Settings
 from garita.course import jobs as course_jobs
 from garita.markets import jobs as markets_jobs
 from garita.services import Services
-
-CLEANUP_INTERVAL_SECONDS = 3600
 
 
 def create_worker(settings: Settings, services: Services) -> Worker:

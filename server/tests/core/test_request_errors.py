@@ -15,6 +15,13 @@ async def test_unknown_path_has_the_error_shape(client):
     }
 
 
+async def test_browser_gets_an_error_page(client):
+    response = await client.get("/unknown", headers={"Accept": "text/html,*/*;q=0.8"})
+
+    assert response.status_code == 404
+    assert response.headers["content-type"].startswith("text/html")
+
+
 async def test_invalid_field_gets_a_spanish_sentence(client, session):
     headers = await create_api_key_headers(session)
 

@@ -104,3 +104,9 @@ async def test_closing_a_ticket_tells_the_member(client, console, edit_path, wor
 
     assert (await list_tickets(client))[0]["status"] == "closed"
     assert "Cerramos" in services.mailer.sent_mails[0].text
+
+
+async def test_blank_subject_is_reported_as_required(client):
+    response = await client.post("/support/tickets", json=build_ticket(subject=" "))
+
+    assert response.json()["fields"] == {"subject": "Este campo es obligatorio."}

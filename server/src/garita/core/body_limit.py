@@ -2,13 +2,12 @@
 
 from collections.abc import Mapping
 
-from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from garita.core.error_handlers import create_error_response
 from garita.core.errors import BodyTooLargeError
-from garita.core.pages import render_error_page
 
 MEGABYTE = 1024 * 1024
 DEFAULT_MAX_BODY_SIZE = MEGABYTE
@@ -24,8 +23,8 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
         max_size = self._get_max_size(scope["path"])
-        headers = Headers(scope=scope)
-        if int(headers.get("content-length", 0)) <= max_size:
+        request = Request(scope)
+        if int(request.headers.get("content-length", 0)) <= max_size:
             # Starlette counts the bytes of a body that declares no length.
             await RequestBodyLimitMiddleware(self._app, max_size)(scope, receive, send)
             return
@@ -33,9 +32,7 @@ class BodyLimitMiddleware:
             f"the request body must be at most {max_size} bytes",
             message=f"El contenido enviado supera el máximo de {max_size // MEGABYTE} MB.",
         )
-        is_page = "text/html" in headers.get("accept", "")
-        response = render_error_page(error) if is_page else create_error_response(error)
-        await response(scope, receive, send)
+        await create_error_response(request, error)(scope, receive, send)
 
     def _get_max_size(self, path: str) -> int:
         for path_prefix, max_size in self._max_sizes_by_path_prefix.items():

@@ -29,6 +29,10 @@ async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Reco
         return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise DatabaseUnavailableError("cannot connect to PostgreSQL") from error
+    except ValueError:
+        # The message of asyncpg's parser can quote part of the password.
+        cause = ValueError("the URL is malformed; percent-encode /, ? and # in its password")
+        raise DatabaseUnavailableError("cannot connect to PostgreSQL") from cause
 
 
 class Database:

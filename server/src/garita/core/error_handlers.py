@@ -1,4 +1,4 @@
-"""Turns every failure of an API request into the one error shape."""
+"""Turns every failure of a request into the one error shape, or into a page for a browser."""
 
 from collections.abc import Mapping
 from typing import Any
@@ -18,7 +18,9 @@ from garita.core.errors import (
     InternalError,
     InvalidInputError,
     NotFoundError,
+    UnavailableError,
 )
+from garita.core.pages import render_error_page
 from garita.core.schemas import ErrorResponse
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -38,6 +40,8 @@ MESSAGES_BY_ISSUE_TYPE = {
 }
 ERRORS_BY_STATUS: dict[int, type[DomainError]] = {404: NotFoundError, 413: BodyTooLargeError}
 
+logger = structlog.get_logger()
+
 
 def add_error_handlers(app: FastAPI) -> None:
     for error_class in (
@@ -50,7 +54,9 @@ def add_error_handlers(app: FastAPI) -> None:
         app.add_exception_handler(error_class, _handle_error)
 
 
-def create_error_response(error: DomainError) -> Response:
+def create_error_response(request: Request, error: DomainError) -> Response:
+    if "text/html" in request.headers.get("accept", ""):
+        return render_error_page(error)
     body = ErrorResponse(
         code=error.code,
         detail=error.detail.encode(errors="backslashreplace").decode(),
@@ -76,14 +82,18 @@ def convert_to_domain_error(error: Exception) -> DomainError:
         return domain_error
     if database_error := translate_database_error(error):
         return database_error
-    structlog.get_logger().error("unhandled_error", exc_info=error)
+    logger.error("unhandled_error", exc_info=error)
     return InternalError("unhandled error; see the server log")
 
 
-async def _handle_error(_request: Request, error: Exception) -> Response:
-    return create_error_response(convert_to_domain_error(error))
+async def _handle_error(request: Request, error: Exception) -> Response:
+    domain_error = convert_to_domain_error(error)
+    if isinstance(domain_error, UnavailableError):
+        logger.warning("service_unavailable", code=domain_error.code, detail=domain_error.detail)
+    return create_error_response(request, domain_error)
 
 
 def _describe_issue(issue: Mapping[str, Any]) -> str:
-    template = MESSAGES_BY_ISSUE_TYPE.get(issue["type"], "Este valor no es válido.")
-    return template.format_map(issue.get("ctx", {}))
+    context = issue.get("ctx", {})
+    issue_type = "missing" if context.get("min_length") == 1 else issue["type"]
+    return MESSAGES_BY_ISSUE_TYPE.get(issue_type, "Este valor no es válido.").format_map(context)

@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
 from datetime import UTC
+from functools import partial
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -17,6 +18,7 @@ from garita.core.outbox import OUTBOX_CHANNEL, OutboxHandler, process_next_messa
 from garita.core.settings import Settings
 
 POLL_INTERVAL_SECONDS = 1
+CLEANUP_INTERVAL_SECONDS = 3600
 
 Job = Callable[[AsyncSession], Awaitable[object]]
 
@@ -88,7 +90,7 @@ class Worker:
         """Polling finds the messages whose broadcast was lost."""
 
     async def _run_job(self, job: Job) -> None:
-        with _log_failure("job_failed", job=repr(job)):
+        with _log_failure("job_failed", job=_get_job_name(job)):
             async with self.database.begin() as session:
                 await job(session)
 
@@ -105,6 +107,10 @@ class Worker:
             with suppress(TimeoutError):
                 async with asyncio.timeout(POLL_INTERVAL_SECONDS):
                     await consumer.message_arrived.wait()
+
+
+def _get_job_name(job: Job) -> str:
+    return job.func.__name__ if isinstance(job, partial) else job.__name__
 
 
 @contextmanager

@@ -22,7 +22,9 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(validate_by_name=True)
 
-    database_url: str = Field(validation_alias="DATABASE_URL", pattern=r"^postgres(ql)?://")
+    database_url: str = Field(
+        validation_alias="DATABASE_URL", pattern=r"^postgres(ql)?://", repr=False
+    )
 
 
 class Settings(DatabaseSettings):

@@ -1,9 +1,7 @@
 from functools import partial
 
-from garita.core.jobs import Worker
+from garita.core.jobs import CLEANUP_INTERVAL_SECONDS, Worker
 from garita.course.videos import delete_unused_videos
-
-CLEANUP_INTERVAL_SECONDS = 3600
 
 
 def register_jobs(worker: Worker) -> None:

@@ -20,6 +20,11 @@ async def get_course(session: AsyncSession) -> Course:
     return course
 
 
+async def lock_course_title(session: AsyncSession) -> str | None:
+    """Return the title, and make another caller wait until the transaction ends."""
+    return await session.scalar(select(Course.title).with_for_update(key_share=True))
+
+
 async def rename_course(session: AsyncSession, title: str) -> None:
     await session.execute(update(Course).values(title=title))
 
