@@ -52,6 +52,7 @@ def upgrade() -> None:
     op.create_index(None, "articles", ["status", "published_at", "id"])
     op.create_index(None, "articles", ["status", "category", "published_at", "id"])
     op.create_index(None, "articles", ["status", "kind", "published_at", "id"])
+    op.create_index(None, "articles", ["status", "category", "kind", "published_at", "id"])
     op.create_index(None, "articles", ["updated_at", "id"])
     op.create_index(None, "articles", ["status", "updated_at", "id"])
     op.create_index(None, "articles", ["search_vector"], postgresql_using="gin")

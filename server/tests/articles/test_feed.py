@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from garita.articles import search
 from garita.articles.editing import UNSAVED_VERSION, save_article
 from garita.articles.models import ArticleCategory, ArticleKind, ArticleStatus
 from garita.core.clock import get_current_time
@@ -116,6 +117,28 @@ async def test_search_matches_the_chart_symbol(client, session):
     await create_article(session, title="Metal", symbols=["XAUUSD"])
 
     assert await list_titles(client, query="xauusd") == ["Metal"]
+
+
+@pytest.mark.parametrize("recent_article_count", [1, 2, 3, 5, 20])
+async def test_search_pages_through_recent_and_older_matches(
+    client, session, monkeypatch, recent_article_count
+):
+    monkeypatch.setattr(search, "RECENT_ARTICLE_COUNT", recent_article_count)
+    titles = ["Cobre 1", "Cobre 2", "Cobre 3", "Trigo", "Maíz", "Cobre 4", "Soja", "Cobre 5"]
+    for age, title in enumerate(titles, start=1):
+        published_at = get_current_time() - timedelta(hours=age)
+        await create_article(session, title=title, published_at=published_at)
+
+    parameters = {"query": "cobre", "limit": 2}
+    pages = [(await client.get("/articles", params=parameters)).json()]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append((await client.get("/articles", params=parameters | {"cursor": cursor})).json())
+
+    assert [[item["title"] for item in page["items"]] for page in pages] == [
+        ["Cobre 1", "Cobre 2"],
+        ["Cobre 3", "Cobre 4"],
+        ["Cobre 5"],
+    ]
 
 
 async def test_search_ignores_markup(client, session):

@@ -8,18 +8,17 @@ from uuid import UUID
 from slugify import slugify
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, selectinload
+from sqlalchemy.orm import selectinload
 
 from garita.alerts.briefings import enqueue_briefing_notice
 from garita.articles.body import calculate_reading_minutes
 from garita.articles.content import ArticleContent, clean_content, find_content_errors
 from garita.articles.models import Article, ArticleKind, ArticleLevel, ArticleStatus
-from garita.articles.search import create_search_condition, disable_generic_plans
+from garita.articles.search import fetch_article_page
 from garita.articles.service import ARTICLES_TOPIC, ArticleNotFoundError
 from garita.articles.updates import ArticlesUpdate
 from garita.core.clock import get_current_time
 from garita.core.errors import ConflictError, InvalidInputError
-from garita.core.pagination import fetch_page
 from garita.core.response_cache import invalidate_responses
 from garita.core.update_stream import publish_update
 
@@ -43,19 +42,11 @@ async def list_articles(
     limit: int,
 ) -> tuple[Sequence[Article], str | None]:
     """Return a page of articles in any status, last saved first, and the next cursor."""
-    statement = select(Article).options(defer(Article.body, raiseload=True))
+    statement = select(Article)
     if status is not None:
         statement = statement.where(Article.status == status)
-    if query:
-        await disable_generic_plans(session)
-        statement = statement.where(create_search_condition(query))
-    return await fetch_page(
-        session,
-        statement,
-        time_column=Article.updated_at,
-        id_column=Article.id,
-        cursor=cursor,
-        limit=limit,
+    return await fetch_article_page(
+        session, statement, query=query, time_column=Article.updated_at, cursor=cursor, limit=limit
     )
 
 

@@ -71,6 +71,7 @@ class Article(Base):
         Index(None, "status", "published_at", "id"),
         Index(None, "status", "category", "published_at", "id"),
         Index(None, "status", "kind", "published_at", "id"),
+        Index(None, "status", "category", "kind", "published_at", "id"),
         Index(None, "updated_at", "id"),
         Index(None, "status", "updated_at", "id"),
         Index(None, "search_vector", postgresql_using="gin"),

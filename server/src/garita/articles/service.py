@@ -5,15 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import joinedload
 
 from garita.articles.body import extract_sections
 from garita.articles.models import Article, ArticleCategory, ArticleKind, ArticleStatus
 from garita.articles.schemas import ArticleDetail, ArticlePreview
-from garita.articles.search import create_search_condition, disable_generic_plans
+from garita.articles.search import fetch_article_page
 from garita.core.clock import get_current_time
 from garita.core.errors import NotFoundError
-from garita.core.pagination import fetch_page
 
 ARTICLES_TOPIC = "articles"
 
@@ -39,23 +38,16 @@ async def list_published_articles(
     limit: int,
 ) -> tuple[Sequence[Article], str | None]:
     """Return a page of articles without their bodies, newest first, and the next cursor."""
-    statement = (
-        select(Article)
-        .options(defer(Article.body, raiseload=True))
-        .where(create_published_condition())
-    )
+    statement = select(Article).where(create_published_condition())
     if category is not None:
         statement = statement.where(Article.category == category)
     if kind is not None:
         statement = statement.where(Article.kind == kind)
-    if query:
-        await disable_generic_plans(session)
-        statement = statement.where(create_search_condition(query))
-    return await fetch_page(
+    return await fetch_article_page(
         session,
         statement,
+        query=query,
         time_column=Article.published_at,
-        id_column=Article.id,
         cursor=cursor,
         limit=limit,
     )
