@@ -23,4 +23,10 @@ def upgrade() -> None:
         sa.Index(None, "user_id", "created_at", "id"),
         sa.Index(None, "status", "created_at"),
         sa.Index(None, "created_at"),
+        sa.Index(
+            "ix_support_tickets_subject_trigrams",
+            "subject",
+            postgresql_using="gin",
+            postgresql_ops={"subject": "gin_trgm_ops"},
+        ),
     )

@@ -49,10 +49,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.database = database
     app.state.update_stream = update_stream
 
+    # First, because each url_for of a console page tries the routes in order.
+    mount_console(app, settings, database)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", RevalidatedStaticFiles(directory=STATIC_DIRECTORY))
-    mount_console(app, settings, database)
     add_error_handlers(app)
 
     # The middleware added last runs first.

@@ -1,5 +1,6 @@
 import pytest
 
+from garita.console.accounts.views import UserView
 from tests.factories.accounts import create_user
 from tests.helpers.console import parse_page
 
@@ -17,6 +18,16 @@ async def test_user_search_matches_part_of_an_email_literally(console, session):
     response = await console.get("/user/list", params={"search": " A_Luz"})
 
     assert list_first_cells(response) == ["ana_luz@example.com"]
+
+
+async def test_user_search_stops_counting_at_the_limit(console, session, monkeypatch):
+    monkeypatch.setattr(UserView, "max_search_count", 30)
+    for index in range(31):
+        await create_user(session, email=f"lector{index}@example.com")
+
+    response = await console.get("/user/list", params={"search": "lector"})
+
+    assert parse_page(response).css_first(".pagination .caption").text() == "1–25 de 30 o más"
 
 
 async def test_markup_in_a_display_name_stays_text(console, session):

@@ -12,6 +12,7 @@ from uuid import UUID
 from sqladmin import BaseView, ModelView, expose
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.flash import Flash
+from sqlalchemy import Select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
@@ -83,6 +84,7 @@ class ServiceModelView(ConsoleSection, ModelView):
     can_export = False
     can_view_details = False
     page_size = 25
+    max_search_count = 1000
     column_type_formatters = {
         type(None): lambda _value: "–",
         bool: format_boolean,
@@ -111,6 +113,10 @@ class ServiceModelView(ConsoleSection, ModelView):
             for field in self.form()
             if hasattr(record, field.name)
         }
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        """The limit bounds SQLAdmin's count. The query for the rows replaces it with its own."""
+        return super().search_query(stmt, term).limit(self.max_search_count)
 
     def get_column_label(self, column_name: str) -> str:
         labels = {getattr(key, "key", key): label for key, label in self.column_labels.items()}

@@ -20,6 +20,12 @@ class SupportTicket(Base):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "status", "created_at"),
         Index(None, "created_at"),
+        Index(
+            "ix_support_tickets_subject_trigrams",
+            "subject",
+            postgresql_using="gin",
+            postgresql_ops={"subject": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[PrimaryKey]

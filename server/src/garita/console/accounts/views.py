@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from wtforms.validators import DataRequired, Length
@@ -32,9 +32,9 @@ class UserView(ServiceModelView, model=User):
     can_create = False
     can_edit = False
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+    def search_expression(self, field: Any, term: str) -> ColumnElement[bool]:
         """Unlike SQLAdmin's own search, this uses the trigram index and takes "_" literally."""
-        return stmt.where(User.email.contains(normalize_email(term), autoescape=True))
+        return User.email.contains(normalize_email(term), autoescape=True)
 
 
 class LegalPageForm(ConsoleForm):
