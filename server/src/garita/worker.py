@@ -23,8 +23,7 @@ def create_worker(settings: Settings, services: Services) -> Worker:
     worker = Worker(settings)
     worker.add_interval_job(delete_completed_messages, seconds=CLEANUP_INTERVAL_SECONDS)
     worker.add_interval_job(delete_expired_counters, seconds=CLEANUP_INTERVAL_SECONDS)
-    if services.mailer is not None:
-        worker.add_outbox_consumer(MAIL_KIND, partial(deliver_mail, services.mailer), concurrency=2)
+    worker.add_outbox_consumer(MAIL_KIND, partial(deliver_mail, services.mailer), concurrency=2)
     accounts_jobs.register_jobs(worker)
     alerts_jobs.register_jobs(worker, services.push_gateway)
     articles_jobs.register_jobs(worker)

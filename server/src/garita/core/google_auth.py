@@ -8,6 +8,8 @@ import httpx
 import jwt
 from pydantic import BaseModel, SecretStr, ValidationError
 
+from garita.core.settings import ConfigurationError
+
 ASSERTION_LIFETIME_SECONDS = 3600
 EXPIRY_MARGIN_SECONDS = 300
 REQUEST_TIMEOUT_SECONDS = 10
@@ -32,7 +34,11 @@ class TokenResponse(BaseModel):
 
 
 def read_service_account(key_path: Path) -> ServiceAccount:
-    return ServiceAccount.model_validate_json(key_path.read_bytes())
+    try:
+        return ServiceAccount.model_validate_json(key_path.read_bytes())
+    except ValidationError:
+        # The validation error quotes the file, which holds a private key.
+        raise ConfigurationError(f"{key_path} is not a service account's JSON key file") from None
 
 
 class GoogleTokenProvider:

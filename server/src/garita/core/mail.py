@@ -78,5 +78,9 @@ async def enqueue_mail(session: AsyncSession, mail: Mail, *, user_id: UUID) -> N
     await enqueue_message(session, MAIL_KIND, mail, user_id=user_id)
 
 
-async def deliver_mail(mailer: Mailer, _session: AsyncSession, payload: dict[str, Any]) -> None:
-    await mailer.send_mail(Mail.model_validate(payload))
+async def deliver_mail(
+    mailer: Mailer | None, _session: AsyncSession, payload: dict[str, Any]
+) -> None:
+    """Without a mailer, discard the mail, which would otherwise stay pending indefinitely."""
+    if mailer is not None:
+        await mailer.send_mail(Mail.model_validate(payload))
