@@ -77,6 +77,29 @@ def test_file_variants_give_the_same_bars(content):
     assert read_history(content) == (Timeframe.H1, MT5_BARS)
 
 
+def create_constant_price_text(price):
+    return "".join(f"2024.03.12;{hour}:00{f';{price}' * 4}\n" for hour in (15, 16))
+
+
+@pytest.mark.parametrize(
+    ("symbol", "price"),
+    [("BTCUSD", "94.210"), ("BTCUSD", "104.210"), ("ETHUSD", "3.286"), ("XAUUSD", "2.684")],
+)
+def test_price_whose_point_may_separate_thousands_is_rejected(symbol, price):
+    with pytest.raises(FileFormatError, match=f"line 1: the point in price '{price}' may be"):
+        read_history(create_constant_price_text(price), symbol)
+
+
+@pytest.mark.parametrize(
+    ("symbol", "price"),
+    [("USDJPY", "157.125"), ("EURUSD", "1.034"), ("XAUUSD", "950.125"), ("XAUUSD", "950,125")],
+)
+def test_three_decimals_are_read_where_thousands_are_implausible(symbol, price):
+    _, bars = read_history(create_constant_price_text(price), symbol)
+
+    assert bars[0].close == Decimal(price.replace(",", "."))
+
+
 def test_new_york_plus_7_follows_the_clock_change_of_the_united_states():
     text = create_mt4_text("2024.03.08 22:00", "2024.03.08 23:00", "2024.03.11 01:00")
 

@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import BinaryIO, NamedTuple
 
 from garita.core.tabular import FileFormatError, Row, read_rows
-from garita.markets.instruments import AssetClass, Instrument
+from garita.markets.instruments import Instrument
 
 MIN_COLUMN_COUNT = 5
 MAX_QUOTED_LENGTH = 40
@@ -31,8 +31,12 @@ PRICE_PATTERN = re.compile(r"-?\d{1,20}(?:[.,]\d{1,20})?(?:[Ee][-+]?\d\d?)?")
 GROUPED_PRICE_PATTERN = re.compile(
     r"[1-9]\d{0,2}(?P<group>[.,\s])\d{3}(?:(?P=group)\d{3})?(?:(?!(?P=group))[.,]\d{1,20})?"
 )
-AMBIGUOUS_PRICE_PATTERN = re.compile(r"[1-9]\d{0,2},\d{3}")
-ASSET_CLASSES_PRICED_IN_THOUSANDS = {AssetClass.METAL, AssetClass.CRYPTO}
+# The prices that are plausible both as thousands and with three decimals, such as 94.210.
+AMBIGUOUS_PRICE_PATTERNS = {
+    "XAUUSD": re.compile(r"[1-9]\d?[.,]\d{3}"),
+    "ETHUSD": re.compile(r"[1-9]\d?[.,]\d{3}"),
+    "BTCUSD": re.compile(r"[1-9]\d{0,2}[.,]\d{3}"),
+}
 
 
 class HistoryRow(NamedTuple):
@@ -144,16 +148,14 @@ def _create_time_error(text: str, line_number: int) -> FileFormatError:
 
 
 def _parse_price(text: str, instrument: Instrument, line_number: int) -> Decimal:
-    if (
-        "," in text
-        and instrument.asset_class in ASSET_CLASSES_PRICED_IN_THOUSANDS
-        and AMBIGUOUS_PRICE_PATTERN.fullmatch(text)
-    ):
+    ambiguous_pattern = AMBIGUOUS_PRICE_PATTERNS.get(instrument.symbol)
+    if ambiguous_pattern and ambiguous_pattern.fullmatch(text):
+        separator, separator_label = ("comma", "la coma") if "," in text else ("point", "el punto")
         raise FileFormatError(
-            f"the comma in price {text!r} may be a decimal or a thousands separator; "
-            "save the file with decimal points and no thousands separators",
-            f"la coma de «{text}» puede ser decimal o de miles. "
-            "Guarda el archivo con punto decimal y sin separador de miles.",
+            f"the {separator} in price {text!r} may be a decimal or a thousands separator; "
+            "save the prices with two or four decimals",
+            f"{separator_label} de «{text}» puede ser decimal o de miles. "
+            "Guarda los precios con dos o cuatro decimales.",
             line_number,
         )
     if PRICE_PATTERN.fullmatch(text):
