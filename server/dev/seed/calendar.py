@@ -110,5 +110,4 @@ def _build_event(
         "actual": (release["actual"] or None) if is_released else None,
         "summary": (release["summary"] or None) if is_released else None,
         "status": EventStatus(release["status"] or default_status),
-        "released_at": schedule.datetime_utc if is_released else None,
     }

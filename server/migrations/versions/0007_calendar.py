@@ -1,4 +1,4 @@
-"""Create the indicator catalogue, the economic events and their audit log."""
+"""Create the indicator catalogue, and the events with their imported rows and audit log."""
 
 import json
 from pathlib import Path
@@ -43,10 +43,27 @@ def upgrade() -> None:
         sa.Column("actual", sa.Text()),
         sa.Column("summary", sa.Text()),
         sa.Column("status", sa.String(32), nullable=False),
-        sa.Column("released_at", sa.DateTime(timezone=True)),
+        sa.Column("tentative_datetime_utc", sa.DateTime(timezone=True)),
         sa.UniqueConstraint("source_week", "indicator_id", "occurrence_index"),
         sa.CheckConstraint("importance BETWEEN 1 AND 3", name="importance"),
         sa.Index("ix_economic_events_indicator_id_datetime_utc", "indicator_id", "datetime_utc"),
+    )
+    op.create_table(
+        "imported_rows",
+        sa.Column("source_week", sa.Date(), primary_key=True),
+        sa.Column(
+            "event_id",
+            sa.Uuid(),
+            sa.ForeignKey("economic_events.id", ondelete="CASCADE"),
+            primary_key=True,
+            index=True,
+        ),
+        sa.Column("occurrence_index", sa.Integer(), nullable=False),
+        sa.Column("datetime_utc", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timing", sa.String(32), nullable=False),
+        sa.Column("importance", sa.Integer(), nullable=False),
+        sa.Column("consensus", sa.Text()),
+        sa.Column("previous", sa.Text()),
     )
     op.create_table(
         "event_changes",

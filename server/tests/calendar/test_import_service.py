@@ -6,7 +6,13 @@ import pytest
 import time_machine
 from sqlalchemy import func, select
 
-from garita.calendar.editing import EventDetails, cancel_event, create_event, update_event
+from garita.calendar.editing import (
+    EventDetails,
+    cancel_event,
+    create_event,
+    get_event_details,
+    update_event,
+)
 from garita.calendar.imports.parser import CalendarFileError
 from garita.calendar.imports.service import import_calendar, plan_import
 from garita.calendar.models import EventChange, EventStatus, Indicator
@@ -21,6 +27,7 @@ AUTHOR = "editor@example.com"
 CPI_LINE = "CPI m/m,USD,01-13-2021,1:30pm,High,0.3%,0.2%"
 MOVED_CPI_LINE = "CPI m/m,USD,01-14-2021,3:00pm,High,0.3%,0.2%"
 MOVED_TIME = datetime(2021, 1, 14, 15, tzinfo=UTC)
+NEXT_WEEK = Schedule(datetime(2021, 1, 20, 13, 30, tzinfo=UTC))
 
 
 async def import_lines(session, *lines):
@@ -137,6 +144,57 @@ async def test_import_does_not_restore_a_cancelled_event(session):
     assert event.status == EventStatus.CANCELLED
 
 
+async def test_unchanged_row_keeps_an_editors_changes(session):
+    [event] = await import_lines(session, CPI_LINE)
+    edited_details = EventDetails(Schedule(MOVED_TIME), 2, consensus="0.5%", previous=None)
+    await update_event(session, event.id, edited_details, AUTHOR)
+
+    await import_lines(session, CPI_LINE)
+
+    assert get_event_details(event) == edited_details
+
+
+async def test_changed_row_replaces_only_the_field_that_the_source_changed(session):
+    [event] = await import_lines(session, CPI_LINE)
+    await update_event(session, event.id, EventDetails(Schedule(MOVED_TIME), 3, "0.5%"), AUTHOR)
+
+    await import_lines(session, CPI_LINE.replace("0.3%", "0.4%"))
+
+    assert (event.datetime_utc, event.consensus) == (MOVED_TIME, "0.4%")
+
+
+async def test_source_can_move_an_event_back(session):
+    [event] = await import_lines(session, CPI_LINE)
+    expected_time = event.datetime_utc
+    await import_lines(session, MOVED_CPI_LINE)
+
+    await import_lines(session, CPI_LINE)
+
+    assert event.datetime_utc == expected_time
+
+
+@pytest.mark.parametrize("line", [CPI_LINE, MOVED_CPI_LINE])
+async def test_import_of_the_original_week_does_not_repeat_a_postponed_event(session, line):
+    [event] = await import_lines(session, CPI_LINE)
+    await update_event(session, event.id, EventDetails(NEXT_WEEK, 3), AUTHOR)
+
+    events = await import_lines(session, line)
+
+    assert [stored_event.schedule for stored_event in events] == [NEXT_WEEK]
+
+
+async def test_new_row_is_added_beside_an_event_that_returned_to_its_week(session):
+    lines = [f"FOMC Member Waller Speaks,USD,01-13-2021,{hour}:00pm,Low,," for hour in (2, 4, 6)]
+    event, _ = await import_lines(session, *lines[:2])
+    original_details = get_event_details(event)
+    await update_event(session, event.id, EventDetails(NEXT_WEEK, 1), AUTHOR)
+    await update_event(session, event.id, original_details, AUTHOR)
+
+    events = await import_lines(session, *lines)
+
+    assert [stored_event.datetime_utc.hour for stored_event in events] == [14, 16, 18]
+
+
 async def test_import_matches_an_event_that_an_editor_created(session):
     indicator = await session.scalar(
         select(Indicator).filter_by(currency="USD", source_title="CPI m/m")
@@ -148,8 +206,7 @@ async def test_import_matches_an_event_that_an_editor_created(session):
 
 async def test_import_matches_an_event_postponed_to_its_week(session):
     [event] = await import_lines(session, CPI_LINE)
-    next_week = Schedule(datetime(2021, 1, 20, 13, 30, tzinfo=UTC))
-    await update_event(session, event.id, EventDetails(next_week, 3), AUTHOR)
+    await update_event(session, event.id, EventDetails(NEXT_WEEK, 3), AUTHOR)
 
     assert await import_lines(session, CPI_LINE.replace("01-13", "01-20")) == [event]
 
@@ -168,6 +225,12 @@ async def test_unknown_title_is_imported_and_flagged(
 
     assert (event.title, event.country) == (expected_title, expected_country)
     assert event.indicator.needs_review
+
+
+async def test_unknown_title_that_occurs_twice_gives_two_events(session):
+    lines = [f"ECB Member Ejemplo Speaks,EUR,01-13-2021,{hour}:00am,Low,," for hour in (7, 9)]
+
+    assert len(await import_lines(session, *lines)) == 2
 
 
 async def test_bad_row_imports_nothing(session):

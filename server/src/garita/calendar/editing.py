@@ -9,7 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.calendar.audit import record_change
 from garita.calendar.figures import are_figures_equal
-from garita.calendar.models import ChangeKind, EconomicEvent, EventStatus, Indicator
+from garita.calendar.models import (
+    ChangeKind,
+    EconomicEvent,
+    EventDetailColumns,
+    EventStatus,
+    Indicator,
+)
 from garita.calendar.reminders.service import notify_event_cancelled, notify_event_moved
 from garita.calendar.schedule import Schedule, format_schedule, get_source_week
 from garita.calendar.service import lock_events
@@ -25,6 +31,17 @@ class EventDetails:
     importance: int
     consensus: str | None = None
     previous: str | None = None
+
+
+def get_event_details(record: EventDetailColumns) -> EventDetails:
+    return EventDetails(record.schedule, record.importance, record.consensus, record.previous)
+
+
+def set_event_details(record: EventDetailColumns, details: EventDetails) -> None:
+    record.datetime_utc, record.timing = details.schedule
+    record.importance = details.importance
+    record.consensus = details.consensus
+    record.previous = details.previous
 
 
 def list_differences(event: EconomicEvent, details: EventDetails) -> list[str]:
@@ -55,7 +72,7 @@ def add_event(
         source_week=get_source_week(details.schedule.datetime_utc),
         occurrence_index=occurrence_index,
     )
-    _set_details(event, details)
+    set_event_details(event, details)
     session.add(event)
     record_change(session, event, ChangeKind.CREATED, author, format_schedule(details.schedule))
     return event
@@ -71,7 +88,9 @@ async def apply_details(
     is_moved = details.schedule != event.schedule
     kind = ChangeKind.MOVED if is_moved else ChangeKind.EDITED
     record_change(session, event, kind, author, "; ".join(differences))
-    _set_details(event, details)
+    set_event_details(event, details)
+    if is_moved:
+        event.tentative_datetime_utc = None
     if is_moved and event.status == EventStatus.SCHEDULED:
         await notify_event_moved(session, event)
 
@@ -133,13 +152,6 @@ async def restore_event(session: AsyncSession, event_id: UUID, author: str) -> N
         event.status = EventStatus.SCHEDULED
         record_change(session, event, ChangeKind.RESTORED, author)
         await publish_calendar_change(session)
-
-
-def _set_details(event: EconomicEvent, details: EventDetails) -> None:
-    event.datetime_utc, event.timing = details.schedule
-    event.importance = details.importance
-    event.consensus = details.consensus
-    event.previous = details.previous
 
 
 async def _get_next_occurrence_index(

@@ -59,7 +59,21 @@ class Indicator(Base):
     needs_review: Mapped[bool] = mapped_column(default=False)
 
 
-class EconomicEvent(Base):
+class EventDetailColumns:
+    """What an export says about an event."""
+
+    datetime_utc: Mapped[datetime]
+    timing: Mapped[EventTiming] = mapped_column(default=EventTiming.EXACT)
+    importance: Mapped[int]
+    consensus: Mapped[str | None]
+    previous: Mapped[str | None]
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(self.datetime_utc, self.timing)
+
+
+class EconomicEvent(EventDetailColumns, Base):
     __tablename__ = "economic_events"
     __table_args__ = (
         UniqueConstraint("source_week", "indicator_id", "occurrence_index"),
@@ -70,24 +84,16 @@ class EconomicEvent(Base):
 
     id: Mapped[PrimaryKey]
     indicator_id: Mapped[UUID] = mapped_column(ForeignKey("indicators.id"))
-    # Exports have no event id. These two and the indicator identify an event across imports.
+    # An import matches by these two and the indicator until the event has an ImportedRow.
     source_week: Mapped[date]
     occurrence_index: Mapped[int] = mapped_column(default=0)
-    datetime_utc: Mapped[datetime]
-    timing: Mapped[EventTiming] = mapped_column(default=EventTiming.EXACT)
-    importance: Mapped[int]
-    consensus: Mapped[str | None]
-    previous: Mapped[str | None]
     actual: Mapped[str | None]
     summary: Mapped[str | None]
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.SCHEDULED)
-    released_at: Mapped[datetime | None]
+    # The datetime_utc of a tentative event before its release set the time, for a retraction.
+    tentative_datetime_utc: Mapped[datetime | None]
 
     indicator: Mapped[Indicator] = relationship(lazy="joined", innerjoin=True)
-
-    @property
-    def schedule(self) -> Schedule:
-        return Schedule(self.datetime_utc, self.timing)
 
     @property
     def title(self) -> str:
@@ -125,6 +131,20 @@ class EconomicEvent(Base):
     @property
     def is_released(self) -> bool:
         return self.status in RELEASED_STATUSES
+
+
+class ImportedRow(EventDetailColumns, Base):
+    """An export's row as last imported. It tells the source's changes from an editor's."""
+
+    __tablename__ = "imported_rows"
+
+    source_week: Mapped[date] = mapped_column(primary_key=True)
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("economic_events.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    occurrence_index: Mapped[int]
+
+    event: Mapped[EconomicEvent] = relationship(lazy="raise")
 
 
 class EventChange(Base):

@@ -85,7 +85,10 @@ async def retract_release(session: AsyncSession, event_id: UUID, author: str) ->
         description = _describe_result(EventResult(event.actual, event.summary))
         record_change(session, event, ChangeKind.RETRACTED, author, description)
         event.status = EventStatus.SCHEDULED
-        event.actual = event.summary = event.released_at = None
+        event.actual = event.summary = None
+        if event.tentative_datetime_utc:
+            event.datetime_utc, event.timing = event.tentative_datetime_utc, EventTiming.TENTATIVE
+            event.tentative_datetime_utc = None
         await publish_calendar_change(session)
 
 
@@ -175,8 +178,8 @@ def _apply_result(
 def _mark_released(event: EconomicEvent) -> None:
     current_time = get_current_time()
     event.status = EventStatus.RELEASED
-    event.released_at = current_time
     is_event_day = abs(current_time - event.datetime_utc) <= MAX_TENTATIVE_OFFSET
     if event.timing == EventTiming.TENTATIVE and is_event_day:
+        event.tentative_datetime_utc = event.datetime_utc
         event.datetime_utc = current_time.replace(second=0, microsecond=0)
         event.timing = EventTiming.EXACT

@@ -3,32 +3,42 @@
 from collections import Counter
 from dataclasses import dataclass
 from datetime import date
+from operator import attrgetter
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from garita.calendar.editing import EventDetails, add_event, apply_details, list_differences
+from garita.calendar.editing import (
+    EventDetails,
+    add_event,
+    apply_details,
+    list_differences,
+    set_event_details,
+)
 from garita.calendar.figures import FigureUnit, find_unit
+from garita.calendar.imports.matching import RowIdentity, StoredMatch, lock_matches, merge_details
 from garita.calendar.imports.parser import CalendarFileError, CalendarRow, parse_calendar
 from garita.calendar.indicators import create_unreviewed_indicator, list_indicators
-from garita.calendar.models import EconomicEvent, Indicator
-from garita.calendar.schedule import EventTiming, get_source_week
-from garita.calendar.service import select_events
+from garita.calendar.models import EconomicEvent, ImportedRow, Indicator
+from garita.calendar.schedule import get_source_week
 from garita.calendar.updates import publish_calendar_change
 from garita.core.tabular import FileFormatError
 
 IMPORT_LOCK_NAME = "calendar_import"
 
-Identity = tuple[date, Indicator, int]
-
 
 @dataclass(frozen=True)
 class PlannedEvent:
-    indicator: Indicator
-    occurrence_index: int
+    identity: RowIdentity
+    row_details: EventDetails
+    match: StoredMatch | None
+    # The event's details after the import.
     details: EventDetails
-    stored_event: EconomicEvent | None
     differences: list[str]
+
+    @property
+    def indicator(self) -> Indicator:
+        return self.identity.indicator
 
 
 @dataclass(frozen=True)
@@ -39,7 +49,7 @@ class ImportPlan:
 
     @property
     def new_events(self) -> list[PlannedEvent]:
-        return [event for event in self.events if event.stored_event is None]
+        return [event for event in self.events if event.match is None]
 
     @property
     def changed_events(self) -> list[PlannedEvent]:
@@ -59,21 +69,24 @@ async def plan_import(session: AsyncSession, content: bytes) -> ImportPlan:
     """Return what importing content would change, and write nothing."""
     rows = parse_calendar(content)
     indicators = await _resolve_indicators(session, rows)
-    stored_events = await _lock_stored_events(session, rows)
+    source_weeks = [get_source_week(row.details.schedule.datetime_utc) for row in rows]
+    matches = await lock_matches(session, set(source_weeks))
 
     planned_events = []
     occurrence_counts: Counter[tuple[date, Indicator]] = Counter()
-    for row, indicator in zip(rows, indicators, strict=True):
-        source_week = get_source_week(row.details.schedule.datetime_utc)
-        occurrence_index = occurrence_counts[source_week, indicator]
+    for row, indicator, source_week in zip(rows, indicators, source_weeks, strict=True):
+        identity = RowIdentity(source_week, indicator, occurrence_counts[source_week, indicator])
         occurrence_counts[source_week, indicator] += 1
-        stored_event = stored_events.pop((source_week, indicator, occurrence_index), None)
-        details = _merge_details(stored_event, row.details)
-        differences = list_differences(stored_event, details) if stored_event else []
-        planned_events.append(
-            PlannedEvent(indicator, occurrence_index, details, stored_event, differences)
-        )
-    return ImportPlan(planned_events, unlisted_events=list(stored_events.values()))
+        match = matches.pop(identity, None)
+        details = merge_details(match, row.details) if match else row.details
+        differences = list_differences(match.event, details) if match else []
+        planned_events.append(PlannedEvent(identity, row.details, match, details, differences))
+    unlisted_events = [
+        match.event
+        for identity, match in matches.items()
+        if match.event.source_week == identity.source_week
+    ]
+    return ImportPlan(planned_events, sorted(unlisted_events, key=attrgetter("datetime_utc")))
 
 
 async def import_calendar(session: AsyncSession, content: bytes, author: str) -> ImportPlan:
@@ -81,14 +94,45 @@ async def import_calendar(session: AsyncSession, content: bytes, author: str) ->
     # Without the lock, simultaneous imports would both plan to insert the same rows.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(IMPORT_LOCK_NAME))))
     plan = await plan_import(session, content)
+    next_indexes = await _get_next_occurrence_indexes(session, plan)
     for planned in plan.events:
-        if planned.stored_event:
-            await apply_details(session, planned.stored_event, planned.details, author)
+        if planned.match:
+            event = planned.match.event
+            await apply_details(session, event, planned.details, author)
         else:
-            add_event(session, planned.indicator, planned.occurrence_index, planned.details, author)
+            key = (planned.identity.source_week, planned.indicator)
+            event = add_event(
+                session, planned.indicator, next_indexes[key], planned.details, author
+            )
+            next_indexes[key] += 1
+        _save_imported_row(session, planned, event)
     if plan.new_events or plan.changed_events:
         await publish_calendar_change(session)
     return plan
+
+
+async def _get_next_occurrence_indexes(
+    session: AsyncSession, plan: ImportPlan
+) -> Counter[tuple[date, Indicator]]:
+    """Return the first unused occurrence_index of each week and indicator."""
+    rows = await session.execute(
+        select(EconomicEvent.source_week, Indicator, func.max(EconomicEvent.occurrence_index))
+        .join(EconomicEvent.indicator)
+        .where(EconomicEvent.source_week.in_({new.identity.source_week for new in plan.new_events}))
+        .group_by(EconomicEvent.source_week, Indicator.id)
+    )
+    return Counter({(week, indicator): last_index + 1 for week, indicator, last_index in rows})
+
+
+def _save_imported_row(session: AsyncSession, planned: PlannedEvent, event: EconomicEvent) -> None:
+    stored_row = planned.match.imported_row if planned.match else None
+    imported_row = stored_row or ImportedRow(
+        event=event,
+        source_week=planned.identity.source_week,
+        occurrence_index=planned.identity.occurrence_index,
+    )
+    set_event_details(imported_row, planned.row_details)
+    session.add(imported_row)
 
 
 async def _resolve_indicators(session: AsyncSession, rows: list[CalendarRow]) -> list[Indicator]:
@@ -119,29 +163,4 @@ def _create_missing_percent_error(row: CalendarRow) -> FileFormatError:
         "a spreadsheet may have saved 0.4% as 0.004",
         f"«{row.source_title}» es un porcentaje, pero {figure} no lleva el signo %. "
         "La hoja de cálculo pudo guardar 0.4% como 0.004.",
-    )
-
-
-async def _lock_stored_events(
-    session: AsyncSession, rows: list[CalendarRow]
-) -> dict[Identity, EconomicEvent]:
-    source_weeks = {get_source_week(row.details.schedule.datetime_utc) for row in rows}
-    events = await session.scalars(
-        select_events()
-        .where(EconomicEvent.source_week.in_(source_weeks))
-        .with_for_update(of=EconomicEvent)
-    )
-    return {(event.source_week, event.indicator, event.occurrence_index): event for event in events}
-
-
-def _merge_details(stored_event: EconomicEvent | None, details: EventDetails) -> EventDetails:
-    """Keep what the file does not know: a blank figure, and a tentative event's release time."""
-    if stored_event is None:
-        return details
-    keeps_schedule = stored_event.is_released and details.schedule.timing == EventTiming.TENTATIVE
-    return EventDetails(
-        schedule=stored_event.schedule if keeps_schedule else details.schedule,
-        importance=details.importance,
-        consensus=details.consensus or stored_event.consensus,
-        previous=details.previous or stored_event.previous,
     )

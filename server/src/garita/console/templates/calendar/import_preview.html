@@ -67,7 +67,7 @@
             <td>{{ planned.details.previous or "–" }}</td>
             <td>{{ planned.details.consensus or "–" }}</td>
             <td>
-              {% if not planned.stored_event %}<span class="badge badge-positive">Nuevo</span>
+              {% if not planned.match %}<span class="badge badge-positive">Nuevo</span>
               {% elif planned.differences %}<span class="badge badge-warning">Cambia</span>
               {% else %}<span class="badge">Igual</span>{% endif %}
             </td>
