@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/lib/components/Button';
 import { Logo } from '@/lib/components/Logo';
@@ -11,6 +11,8 @@ import { Text } from '@/lib/components/Text';
 import { spacing } from '@/lib/theme/tokens';
 
 const LOGO_SIZE = 48;
+// On a shorter phone the logo would push the last field's error out of view.
+const LOGO_MIN_WINDOW_HEIGHT = 640;
 
 interface FormScreenProps extends Pick<
   ComponentProps<typeof StackHeader>,
@@ -38,6 +40,7 @@ export function FormScreen({
   children,
   ...headerProps
 }: FormScreenProps) {
+  const { height } = useWindowDimensions();
   const header = (
     <>
       <StackHeader
@@ -61,7 +64,7 @@ export function FormScreen({
 
   return (
     <ScrollScreen header={header} footer={footer} contentStyle={styles.content}>
-      {showLogo && <Logo size={LOGO_SIZE} />}
+      {showLogo && height >= LOGO_MIN_WINDOW_HEIGHT && <Logo size={LOGO_SIZE} />}
       <View style={styles.heading}>
         <Text role="heading" variant="screenTitle">
           {title}
