@@ -61,7 +61,9 @@ function SummaryRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.row}>
       <Text color="textTertiary">{label}</Text>
-      <Text variant="bodyStrong">{value}</Text>
+      <Text variant="bodyStrong" align="right" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -80,10 +82,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  value: { flex: 1 },
 }));
