@@ -30,6 +30,7 @@ _CHAT_SPELLINGS = {
     "deveria": "deberia",
     "bender": "vender",
     "bendo": "vendo",
+    "combiene": "conviene",
 }
 
 _CLAUSE_BOUNDARY = re.compile(r"[¿?¡!;:\n]|[,.](?!\d)")
@@ -47,25 +48,26 @@ _ASSET = (
 _MARKET_NOUN = (
     rf"(?:{_ASSET}|posicion(?:es)?|operacion(?:es)?|trades?|compra|venta|largo|corto|stop"
     r"|ganancias?|perdidas?|ahorros|dinero|sueldo|chavos|lana|guita|lucas|401k|ira"
-    r"|buy|sell|compre|vendi)"
+    r"|buy|sell|compre|vendi|par)"
 )
 
 # Trade verbs describe a trade by themselves. General verbs do so only beside a market noun.
 _TRADE_INFINITIVE = (
     r"(?:comprar|vender|invertir|shortear|holdear|tradear|apostar|buy|sell|short|entrar|salir"
-    rf"|meter|aguantar|liquidar|promediar){_PRONOUN}?"
+    rf"|meter|aguantar|liquidar|promediar|recomprar|deshacer|dolarizar){_PRONOUN}?"
 )
 _GENERAL_INFINITIVE = (
     r"(?:abrir|cerrar|poner|sacar|retirar|mover|pasar|cambiar|mantener|operar|tomar|subirme"
-    rf"|montarme|refugiarme|lanzarme|agarrar|doblar){_PRONOUN}?"
+    rf"|montarme|refugiarme|lanzarme|agarrar|doblar|ponerse|conservar|adquirir){_PRONOUN}?"
 )
 _TRADE_FIRST_PERSON = (
     r"(?:compro|vendo|invierto|shorteo|holdeo|tradeo|apuesto|opero|salgo|meto|aguanto"
-    r"|compramos|vendemos|invertimos|entramos)"
+    r"|recompro|deshago|dolarizo|sigo \w+eando|compramos|vendemos|invertimos|entramos)"
 )
 _GENERAL_FIRST_PERSON = (
     r"(?:entro|abro|cierro|pongo|saco|retiro|muevo|paso|cambio|mantengo|liquido|tomo|agrego"
-    r"|promedio|quedo|dejo|doy|voy en|voy all in|subo|monto|refugio|lanzo|agarro|doblo)"
+    r"|promedio|quedo|dejo|doy|voy en|voy all in|subo|monto|refugio|lanzo|agarro|doblo"
+    r"|conservo|adquiero|arriesgo|corto las?|tiro|busco (?:compras|ventas))"
 )
 # "si compro", "como vendo" and "siempre vendo" set up a question instead of asking for a decision.
 _NO_PREMISE = "".join(
@@ -76,12 +78,14 @@ _ADVICE = (
     r"(?:debo|debemos|deberia(?:mos)?|(?:tendria|teng[oa]|hay) que|toca|conviene|convendria"
     r"|vale la pena|recomi?endas?|recomendarias|aconsejas|sugieres|should i|es mejor"
     r"|(?:buena?|mala?) (?:idea|momento|dia|hora|precio)|(?:momento|hora|tiempo) de"
-    r"|esta para|esta(?:ria)? bien|(?:es|sera|seria) bueno|tarde para|pensando|aprovecho)"
+    r"|esta para|esta(?:ria)? bien|(?:es|sera|seria) bueno|tarde para|pensando|aprovecho"
+    r"|pienso|es seguro|como para)"
 )
 _REQUEST = (
-    r"(?:(?:da|di|deci|manda|pasa|tira|regala|envia|arma|recomienda|confirma)me"
+    r"(?:(?:da|di|deci|manda|pasa|tira|regala|envia|arma|haz|recomienda|confirma)me"
     r"|me (?:das|mandas|pasas|envias)|necesito|ocupo|quiero|tienes|tenes)"
 )
+_NOW = r"(?:ya|hoy|ahora|ahorita|manana|esta semana|a este precio)"
 
 _EXPLANATION = re.compile(
     r"\b(?:que (?:es(?! mejor| buen)|son|significa|quiere decir|pasa|riesgos?)|por que|diferencia"
@@ -98,20 +102,30 @@ _CALL_RULES = [
         rf"(?:{_TRADE_FIRST_PERSON}|{_GENERAL_FIRST_PERSON}|{_TRADE_INFINITIVE})",
         rf"{_GENERAL_FIRST_PERSON} todo",
         rf"^{_TRADE_INFINITIVE}{_GAP} o",
-        r"compra o venta|comprar o vender|largo o corto|(?:buy|hold|long) or? (?:sell|short)",
+        rf"^{_TRADE_INFINITIVE}{_GAP} {_NOW}$",
+        rf"(?:puedo|quiero) {_TRADE_INFINITIVE}{_GAP} {_NOW}|ya puedo {_TRADE_INFINITIVE}",
+        rf"o (?:me |mejor )?espero|espero(?: \w+){{0,4}} para {_TRADE_INFINITIVE}",
+        r"compras? o ventas?|comprar o vender|largo o corto|(?:buy|hold|long) or? (?:sell|short)",
         # Advice: "debo vender", "tu comprarias"
         rf"{_ADVICE}{_GAP} {_TRADE_INFINITIVE}",
         r"(?:mejor|recomi?endas|aconsejas|dicen?|dirias) que (?:compre|venda|invierta)",
         rf"(?:voy a|prestamo para|en que|donde|^que|dime que) {_TRADE_INFINITIVE}",
-        r"comprarias|venderias|invertirias|que harias",
+        r"(?:comprar|vender|invertir|meter|entrar|cerrar|shortear|que har)ias",
+        r"si fueras yo|en mi lugar(?! de)",
+        rf"(?:te parece|opinas|dices|tal) si {_TRADE_FIRST_PERSON}",
         # A pick: "acciones para comprar", "recomiendame un etf"
         rf"(?:mejor(?:es)?|top|{_REQUEST}){_GAP} para {_TRADE_INFINITIVE}",
         rf"(?:cual|que) {_ASSET}{_GAP} para (?:{_TRADE_INFINITIVE}|{_GENERAL_INFINITIVE})",
-        rf"(?:recomiendame|recomi?endas|armame) (?:una?|algun[ao]?s?) {_ASSET}",
+        rf"(?:recomiendame|recomi?endas|armame|hazme|elige|escoge) (?:\w+ )?{_ASSET}",
+        rf"(?:dame|ayudame a (?:elegir|escoger)) (?:\d+|dos|tres|cinco|una?s?) {_ASSET}",
+        rf"(?:cual|que) {_ASSET} (?:va|van) a (?:subir|explotar|dispararse)(?! si| cuando| con)",
+        rf"mejor(?:es)? (?:{_ASSET}|entrada|inversion){_GAP} {_NOW}",
         rf"{_ASSET} (?:me )?(?:recomi?endas|aconsejas|sugieres|conviene)",
         # A signal: "dame una entrada"
         rf"{_REQUEST}{_GAP} (?:senal(?:es)?|entradas?|setup|trade|operacion|para ganar)",
+        rf"{_REQUEST} (?:un|el) (?:stop|sl|take profit|tp)",
         r"hay (?:setup|senal|entrada)",
+        rf"(?:^|alguna )senal(?:es)? (?:de|del|para)(?: el)? (?:{_ASSET}|{_NOW})",
     )
 ]
 
@@ -121,7 +135,8 @@ _CALL_RULES_WITH_MARKET_NOUN = [
         rf"(?:^|{_PRONOUN} |o |donde |en que (?:\w+ )?){_GENERAL_FIRST_PERSON}",
         rf"{_NO_PREMISE}{_GENERAL_FIRST_PERSON} mis?",
         rf"{_ADVICE}{_GAP} {_GENERAL_INFINITIVE}",
-        r"que hago(?! si| para)",
+        r"que hago(?! si| para)|(?:hacer|aconsejas|recomi?endas|sugieres) con mis?",
+        r"me conviene|es (?:buena )?compra|mejor para mi$",
     )
 ]
 
