@@ -29,9 +29,11 @@ async def list_conversations(
 
 
 async def get_conversation(
-    session: AsyncSession, user_id: UUID, conversation_id: UUID
+    session: AsyncSession, user_id: UUID, conversation_id: UUID, *, lock: bool = False
 ) -> Conversation:
-    conversation = await session.get(Conversation, conversation_id)
+    """With lock, the conversation cannot be deleted until the transaction ends."""
+    row_lock = {"key_share": True} if lock else None
+    conversation = await session.get(Conversation, conversation_id, with_for_update=row_lock)
     if conversation is None or conversation.user_id != user_id:
         raise NotFoundError(
             f"the user has no conversation {conversation_id}",
@@ -66,5 +68,5 @@ async def list_messages(session: AsyncSession, conversation_id: UUID) -> Sequenc
 
 
 async def delete_conversation(session: AsyncSession, user_id: UUID, conversation_id: UUID) -> None:
-    conversation = await get_conversation(session, user_id, conversation_id)
+    conversation = await get_conversation(session, user_id, conversation_id, lock=True)
     await session.delete(conversation)

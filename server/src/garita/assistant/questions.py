@@ -42,7 +42,7 @@ async def accept_question(
     if question is None:
         question = await _add_exchange(session, user.id, request)
 
-    conversation = await get_conversation(session, user.id, question.conversation_id)
+    conversation = await get_conversation(session, user.id, question.conversation_id, lock=True)
     if question.role != MessageRole.USER or question.text != request.text:
         raise ConflictError(
             f"clientMessageId {question.id} belongs to a different message",
@@ -99,7 +99,7 @@ async def _save_conversation(
     if request.conversation_id is None:
         conversation = Conversation(user_id=user_id, title=_create_title(request.text))
     else:
-        conversation = await get_conversation(session, user_id, request.conversation_id)
+        conversation = await get_conversation(session, user_id, request.conversation_id, lock=True)
     if request.article_id is not None:
         conversation.article_id = (await get_published_article(session, request.article_id)).id
     if request.event_id is not None:

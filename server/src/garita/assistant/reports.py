@@ -30,6 +30,7 @@ async def save_report(
         .filter_by(id=message_id, role=MessageRole.ASSISTANT, status=MessageStatus.DONE)
         .join(Conversation)
         .where(Conversation.user_id == user_id)
+        .with_for_update(of=Conversation, read=True, key_share=True)
     )
     if answer is None:
         raise NotFoundError(
