@@ -72,6 +72,12 @@ async def test_expired_receipt_grants_nothing(account, signer, now):
     assert await account.get_tier() == "free"
 
 
+async def test_expired_receipt_is_not_reported_as_renewing(account, signer, now):
+    await account.submit_receipt("app_store", signer.sign_transaction(now - 31 * DAY))
+
+    assert (await account.get_entitlement())["renewingStore"] is None
+
+
 async def test_refunded_receipt_grants_nothing(account, signer, now):
     receipt = signer.sign_transaction(now, revocationDate=now)
 

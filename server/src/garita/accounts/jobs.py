@@ -6,9 +6,7 @@ from garita.accounts.password_reset import (
     delete_expired_codes,
     issue_reset_code,
 )
-from garita.core.jobs import Worker
-
-CLEANUP_INTERVAL_SECONDS = 3600
+from garita.core.jobs import CLEANUP_INTERVAL_SECONDS, Worker
 
 
 def register_jobs(worker: Worker) -> None:

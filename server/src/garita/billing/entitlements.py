@@ -54,9 +54,17 @@ async def list_valid_subscriptions(session: AsyncSession, user_id: UUID) -> Sequ
     return subscriptions.all()
 
 
+def _is_renewal_expected(subscription: Subscription) -> bool:
+    """Without the store's renewal information, will_renew holds only until the period ends."""
+    is_reported = subscription.renewal_observed_at is not None
+    return subscription.will_renew and (is_reported or subscription.expires_at > get_current_time())
+
+
 async def _compute_entitlement(session: AsyncSession, user_id: UUID) -> Entitlement | None:
     subscriptions = await list_valid_subscriptions(session, user_id)
-    renewing_store = next((item.store for item in subscriptions if item.will_renew), None)
+    renewing_store = next(
+        (item.store for item in subscriptions if _is_renewal_expected(item)), None
+    )
     candidates = [
         Entitlement(
             user_id=user_id,

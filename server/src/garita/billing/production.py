@@ -15,7 +15,7 @@ from garita.billing.stores.play_store import PUBLISHER_SCOPE, PlayStoreVerifier
 from garita.billing.stores.pubsub_authenticator import PubSubAuthenticator
 from garita.billing.verifier import ReceiptVerifier, SubscriptionState
 from garita.core.google_auth import GoogleTokenProvider, read_service_account
-from garita.core.settings import EnvironmentSettings, load_settings
+from garita.core.settings import ConfigurationError, EnvironmentSettings, load_settings
 
 
 class BillingSettings(EnvironmentSettings):
@@ -92,12 +92,14 @@ def create_receipt_verifier() -> ReceiptVerifier | None:
 
 
 def _create_app_store_verifier(settings: BillingSettings) -> AppStoreVerifier | None:
-    if settings.app_store_root_certificate_path is None:
+    certificate_path = settings.app_store_root_certificate_path
+    if certificate_path is None:
         return None
-    certificate_bytes = settings.app_store_root_certificate_path.read_bytes()
-    return AppStoreVerifier(
-        settings.app_store_bundle_id, x509.load_der_x509_certificate(certificate_bytes)
-    )
+    try:
+        root_certificate = x509.load_der_x509_certificate(certificate_path.read_bytes())
+    except ValueError:
+        raise ConfigurationError(f"{certificate_path} is not a certificate in DER form") from None
+    return AppStoreVerifier(settings.app_store_bundle_id, root_certificate)
 
 
 def _create_play_store_verifier(

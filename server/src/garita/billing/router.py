@@ -63,8 +63,6 @@ async def submit_receipt(
     database: AppDatabase,
 ) -> ReceiptResponse:
     """Verify a purchase and bind it to the account. Repeating the request changes nothing."""
-    # Returns the connection that authentication took, so that a slow store cannot drain the pool.
-    await session.commit()
     await enforce_rate_limit(database, RECEIPT_RATE_LIMIT, str(user.id))
     state = await verifier.verify_receipt(body.store, body.receipt)
     is_active = await claim_subscription(session, state, user.id)
