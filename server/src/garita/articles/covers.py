@@ -1,6 +1,9 @@
 """Cover images: verified, re-encoded in two sizes and stored under the hash of the upload."""
 
 import hashlib
+from collections.abc import Container
+from contextlib import suppress
+from datetime import datetime
 from enum import StrEnum
 from io import BytesIO
 from pathlib import Path
@@ -63,6 +66,15 @@ class CoverStore:
             resized_image.save(temporary_path, "JPEG", quality=JPEG_QUALITY, progressive=True)
             temporary_path.replace(self.get_path(cover_id, size))
         return cover_id
+
+    def delete_covers(self, *, excluded_ids: Container[str], saved_before: datetime) -> None:
+        for path in self._directory.glob("*.jpg"):
+            if path.name[:COVER_ID_LENGTH] in excluded_ids:
+                continue
+            # Another worker may be deleting the same file.
+            with suppress(FileNotFoundError):
+                if path.stat().st_mtime < saved_before.timestamp():
+                    path.unlink()
 
 
 def _decode_image(content: bytes) -> Image.Image:
