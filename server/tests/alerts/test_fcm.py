@@ -12,6 +12,7 @@ from garita.alerts.gateway import (
     TokenRefused,
     Unregistered,
 )
+from garita.alerts.production import create_push_gateway
 from tests.factories.alerts import build_notification
 
 CURRENT_TIME = datetime(2027, 1, 13, 13, 30, tzinfo=UTC)
@@ -66,6 +67,16 @@ async def test_revoked_access_token_is_renewed(gateway, fcm):
 
     assert await send_to_android(gateway) == [TemporaryFailure("UNAUTHENTICATED", 1)]
     assert await send_to_android(gateway) == [Accepted()]
+
+
+async def test_timeout_is_retried_after_ten_seconds(push_settings, fcm):
+    fcm.respond = lambda request: None
+    gateway = create_push_gateway(push_settings.model_copy(update={"push_timeout_seconds": 0.1}))
+
+    results = await send_to_android(gateway)
+    await gateway.close()
+
+    assert [result.retry_after_seconds for result in results] == [10]
 
 
 async def test_failing_token_endpoint_is_a_temporary_failure(gateway, fcm):

@@ -26,9 +26,10 @@ from garita.core.google_auth import GoogleAuthError, GoogleTokenProvider, Servic
 FCM_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 ANDROID_CHANNEL_ID = "alerts"
 MAX_CONNECTION_COUNT = 250
-RECONNECT_DELAY_SECONDS = 1
+REAUTHENTICATION_DELAY_SECONDS = 1
 THROTTLED_DELAY_SECONDS = 60
-SERVER_ERROR_DELAY_SECONDS = 10
+# FCM's minimum before a failed or timed-out request is repeated.
+RETRY_DELAY_SECONDS = 10
 
 
 class FcmErrorDetail(BaseModel):
@@ -77,7 +78,7 @@ def classify_error(status: int, content: bytes, retry_after: str, sent_at: datet
     if status == HTTPStatus.TOO_MANY_REQUESTS:
         return TemporaryFailure(reason, retry_after_seconds or THROTTLED_DELAY_SECONDS)
     if status >= HTTPStatus.INTERNAL_SERVER_ERROR:
-        return TemporaryFailure(reason, max(retry_after_seconds, SERVER_ERROR_DELAY_SECONDS))
+        return TemporaryFailure(reason, max(retry_after_seconds, RETRY_DELAY_SECONDS))
     return PermanentFailure(reason)
 
 
@@ -104,7 +105,7 @@ class FcmClient:
         try:
             access_token = await self._token_provider.get_access_token()
         except GoogleAuthError as error:
-            return [TemporaryFailure(str(error), SERVER_ERROR_DELAY_SECONDS)] * len(tokens)
+            return [TemporaryFailure(str(error), RETRY_DELAY_SECONDS)] * len(tokens)
 
         sent_at = get_current_time()
         headers = {"Authorization": f"Bearer {access_token}", "Content-Type": "application/json"}
@@ -124,12 +125,12 @@ class FcmClient:
             async with self._session.post(self._url, data=payload, headers=headers) as response:
                 content = await response.read()
         except (aiohttp.ClientError, TimeoutError) as error:
-            return TemporaryFailure(type(error).__name__, RECONNECT_DELAY_SECONDS)
+            return TemporaryFailure(type(error).__name__, RETRY_DELAY_SECONDS)
 
         if response.status == HTTPStatus.OK:
             return Accepted()
         if response.status == HTTPStatus.UNAUTHORIZED:
             self._token_provider.invalidate_access_token()
-            return TemporaryFailure("UNAUTHENTICATED", RECONNECT_DELAY_SECONDS)
+            return TemporaryFailure("UNAUTHENTICATED", REAUTHENTICATION_DELAY_SECONDS)
         retry_after = response.headers.get("Retry-After", "")
         return classify_error(response.status, content, retry_after, sent_at)
