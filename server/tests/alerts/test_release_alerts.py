@@ -5,7 +5,7 @@ import time_machine
 
 from garita.alerts.event_types import EventType
 from garita.calendar.models import EventStatus
-from garita.calendar.releases import EventResult, release_events
+from garita.calendar.releases import EventResult, release_events, retract_release
 from garita.calendar.schedule import EventTiming
 from tests.factories.accounts import create_api_key_headers
 from tests.factories.alerts import create_device
@@ -161,6 +161,44 @@ async def test_repeated_or_revised_release_sends_no_second_push(
 
     await release(event)
     await release(event, actual=second_actual)
+
+    assert len(pushes) == 1
+
+
+async def test_release_after_a_retraction_replaces_the_wrong_push(session, release, pushes):
+    await create_device(session)
+    event = await create_event(session)
+    await release(event, actual="9.9%")
+    await retract_release(session, event.id, "editor")
+
+    await release(event)
+
+    [(_, wrong_notification), (_, notification)] = pushes
+    assert notification.title == "IPC de EE. UU.: 0.4%"
+    assert notification.collapse_id == wrong_notification.collapse_id
+
+
+async def test_retracted_tentative_event_alerts_at_its_real_release(session, release, pushes):
+    await create_device(session)
+    event = await create_event(session, timing=EventTiming.TENTATIVE)
+    await release(event, actual="9.9%")
+    await retract_release(session, event.id, "editor")
+
+    with time_machine.travel(RELEASE_TIME + timedelta(hours=3)):
+        await release(event)
+
+    assert len(pushes) == 2
+
+
+async def test_retracted_row_sends_no_push_while_an_equal_row_stays_released(
+    session, release, pushes
+):
+    await create_device(session)
+    headline, yearly = await create_event(session, is_headline=True), await create_event(session)
+    await release(headline, yearly)
+    await retract_release(session, yearly.id, "editor")
+
+    await release(yearly)
 
     assert len(pushes) == 1
 

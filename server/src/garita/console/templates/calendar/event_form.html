@@ -15,7 +15,7 @@
   {% elif obj %}
     {% if obj.is_released %}
       <form method="post" action="{{ url_for('admin:view-economic-event-retract_result', event_id=obj.id) }}"
-            data-confirm="¿Retirar el resultado? El evento vuelve a estar programado. La alerta ya enviada no se retira ni se repite.">
+            data-confirm="¿Retirar el resultado? El evento vuelve a estar programado. La alerta ya enviada no se retira.">
         {{ csrf_input(request) }}
         <button class="button-text button-danger">Retirar resultado</button>
       </form>
