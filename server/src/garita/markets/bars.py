@@ -42,8 +42,12 @@ def find_price_violation(price: Decimal) -> Violation | None:
     )
 
 
+def is_in_future(instant: datetime, current_time: datetime) -> bool:
+    return instant > current_time + MAX_CLOCK_SKEW
+
+
 def find_time_violation(instant: datetime, current_time: datetime) -> Violation | None:
-    if instant > current_time + MAX_CLOCK_SKEW:
+    if is_in_future(instant, current_time):
         return Violation(
             f"time {instant.isoformat()} is in the future",
             "la fecha está en el futuro. Revisa la hora y la zona horaria.",

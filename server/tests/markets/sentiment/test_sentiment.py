@@ -1,7 +1,14 @@
+from datetime import UTC, datetime
+
 import pytest
 
 from garita.markets.sentiment.service import classify_sentiment
 from tests.factories.accounts import create_api_key_headers
+
+
+@pytest.fixture(autouse=True)
+def fixed_clock(time_machine):
+    time_machine.move_to(datetime(2026, 4, 1, 12, tzinfo=UTC), tick=False)
 
 
 @pytest.fixture

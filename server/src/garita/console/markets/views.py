@@ -1,14 +1,13 @@
 from datetime import UTC, datetime, time
-from typing import TypeVar
+from functools import partial
 from uuid import UUID
 
 from sqladmin import expose
-from sqladmin.flash import Flash
+from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
 from garita.console.context import begin_session, get_console_settings
-from garita.console.forms import ConsoleForm
 from garita.console.markets.forms import (
     MAX_HISTORY_FILE_SIZE,
     CandleForm,
@@ -29,21 +28,6 @@ from garita.markets.metatrader.uploads import (
 from garita.markets.quotes import ingest_quotes, list_quotes
 from garita.markets.schemas import CandleBatch, CandleInput, QuoteInput
 
-FormT = TypeVar("FormT", bound=ConsoleForm)
-
-
-async def _read_form(request: Request, form_class: type[FormT]) -> FormT:
-    return form_class(await request.form() if request.method == "POST" else None)
-
-
-def _get_status_code(form: ConsoleForm) -> int:
-    return 400 if form.errors else 200
-
-
-def _redirect_after_save(request: Request, message: str) -> Response:
-    Flash.success(request, message)
-    return RedirectResponse(request.url.path, 303)
-
 
 class QuotesPage(ConsolePage):
     name = "Cotizaciones"
@@ -52,32 +36,13 @@ class QuotesPage(ConsolePage):
     icon = "ti ti-currency-dollar"
 
     @expose("/quotes", identity="quotes", methods=["GET", "POST"])
-    async def handle_page(self, request: Request) -> Response:
-        form = await _read_form(request, QuoteForm)
-        if request.method == "POST" and form.validate():
-            try:
-                await self._save_quote(request, form)
-            except DomainError as error:
-                form.add_error(error)
-            else:
-                return _redirect_after_save(request, "Cotización publicada.")
+    async def add_quote(self, request: Request) -> Response:
         async with begin_session(request) as session:
             quotes = await list_quotes(session)
-        return await self.render_page(
-            request, "markets/quotes.html", _get_status_code(form), form=form, quotes=quotes
+        form = QuoteForm()
+        return await self.handle_form(
+            request, form, partial(_save_quote, form), "markets/quotes.html", quotes=quotes
         )
-
-    async def _save_quote(self, request: Request, form: QuoteForm) -> None:
-        quote = QuoteInput.model_validate(
-            {**form.data, "as_of": form.as_of.data or get_current_time()}
-        )
-        async with begin_session(request) as session:
-            result = await ingest_quotes(session, [quote])
-        if result.ignored_count:
-            raise ConflictError(
-                f"{quote.symbol} has a quote at or after {quote.as_of.isoformat()}",
-                fields={"as_of": "Ya hay una cotización más reciente."},
-            )
 
 
 class CandlePage(ConsolePage):
@@ -87,21 +52,10 @@ class CandlePage(ConsolePage):
     icon = "ti ti-chart-candle"
 
     @expose("/candles", identity="candles", methods=["GET", "POST"])
-    async def handle_page(self, request: Request) -> Response:
-        form = await _read_form(request, CandleForm)
-        if request.method == "POST" and form.validate():
-            batch = CandleBatch.model_validate(
-                {**form.data, "candles": [CandleInput.model_validate(form.data)]}
-            )
-            try:
-                async with begin_session(request) as session:
-                    await ingest_candles(session, batch)
-            except DomainError as error:
-                form.add_error(error)
-            else:
-                return _redirect_after_save(request, "Vela guardada.")
-        return await self.render_page(
-            request, "markets/candle.html", _get_status_code(form), form=form
+    async def add_candle(self, request: Request) -> Response:
+        form = CandleForm()
+        return await self.handle_form(
+            request, form, partial(_save_candle, form), "markets/candle.html"
         )
 
 
@@ -112,18 +66,10 @@ class CandleRemovalPage(ConsolePage):
     icon = "ti ti-eraser"
 
     @expose("/candle-removal", identity="candle-removal", methods=["GET", "POST"])
-    async def handle_page(self, request: Request) -> Response:
-        form = await _read_form(request, CandleRemovalForm)
-        if request.method == "POST" and form.validate():
-            first_instant, last_instant = (
-                datetime.combine(form.data[name], time(12), UTC)
-                for name in ("first_day", "last_day")
-            )
-            async with begin_session(request) as session:
-                await delete_candle_weeks(session, form.symbol.data, first_instant, last_instant)
-            return _redirect_after_save(request, "Velas borradas.")
-        return await self.render_page(
-            request, "markets/candle_removal.html", _get_status_code(form), form=form
+    async def remove_candles(self, request: Request) -> Response:
+        form = CandleRemovalForm()
+        return await self.handle_form(
+            request, form, partial(_delete_candles, form), "markets/candle_removal.html"
         )
 
 
@@ -135,10 +81,10 @@ class CandleImportPage(ConsolePage):
     max_body_size = MAX_HISTORY_FILE_SIZE + MEGABYTE
 
     @expose("/candle-import", identity="candle-import", methods=["GET", "POST"])
-    async def handle_page(self, request: Request) -> Response:
+    async def import_candles(self, request: Request) -> Response:
         if "id" in request.query_params:
             return await self._render_progress(request, request.query_params["id"])
-        form = await _read_form(request, CandleImportForm)
+        form = CandleImportForm(await request.form() if request.method == "POST" else None)
         if request.method == "POST" and form.validate():
             try:
                 import_id = await self._enqueue_import(request, form)
@@ -149,7 +95,7 @@ class CandleImportPage(ConsolePage):
         async with begin_session(request) as session:
             imports = await list_recent_imports(session)
         return await self.render_page(
-            request, "markets/import.html", _get_status_code(form), form=form, imports=imports
+            request, "markets/import.html", 400 if form.errors else 200, form=form, imports=imports
         )
 
     async def _enqueue_import(self, request: Request, form: CandleImportForm) -> UUID:
@@ -175,6 +121,28 @@ class CandleImportPage(ConsolePage):
         return await self.render_page(
             request, "markets/import_progress.html", candle_import=candle_import
         )
+
+
+async def _save_quote(form: QuoteForm, session: AsyncSession) -> None:
+    quote = QuoteInput.model_validate({**form.data, "as_of": form.as_of.data or get_current_time()})
+    result = await ingest_quotes(session, [quote])
+    if result.ignored_count:
+        raise ConflictError(
+            f"{quote.symbol} has a quote at or after {quote.as_of.isoformat()}",
+            fields={"as_of": "Ya hay una cotización más reciente."},
+        )
+
+
+async def _save_candle(form: CandleForm, session: AsyncSession) -> None:
+    candle = CandleInput.model_validate(form.data)
+    await ingest_candles(session, CandleBatch.model_validate({**form.data, "candles": [candle]}))
+
+
+async def _delete_candles(form: CandleRemovalForm, session: AsyncSession) -> None:
+    first_instant, last_instant = (
+        datetime.combine(form.data[name], time(12), UTC) for name in ("first_day", "last_day")
+    )
+    await delete_candle_weeks(session, form.symbol.data, first_instant, last_instant)
 
 
 VIEWS: list[type[ConsoleSection]] = [QuotesPage, CandlePage, CandleImportPage, CandleRemovalPage]

@@ -19,13 +19,13 @@ from garita.markets.fed.probabilities import (
     normalize_probabilities,
 )
 from garita.markets.fed.schemas import FedInput, FedSnapshot, TargetRangeProbability
-from garita.markets.snapshots import announce_snapshot_change, resolve_reading_time
+from garita.markets.snapshots import publish_snapshot_change, resolve_reading_time
 
 
 async def record_fed_readings(session: AsyncSession, fed_inputs: list[FedInput]) -> None:
     for fed_input in fed_inputs:
         await session.merge(_create_reading(fed_input))
-    await announce_snapshot_change(session)
+    await publish_snapshot_change(session)
 
 
 async def get_fed_snapshot(session: AsyncSession) -> FedSnapshot | None:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from garita.core.clock import PUERTO_RICO_TIME_ZONE
 from garita.markets.sentiment.models import SentimentReading
 from garita.markets.sentiment.schemas import SentimentInput, SentimentLabel, SentimentSnapshot
-from garita.markets.snapshots import announce_snapshot_change, resolve_reading_time
+from garita.markets.snapshots import publish_snapshot_change, resolve_reading_time
 
 MAX_VALUES_BY_LABEL = {
     SentimentLabel.EXTREME_FEAR: 24,
@@ -38,7 +38,7 @@ async def record_sentiment_readings(session: AsyncSession, inputs: list[Sentimen
             index_elements=[SentimentReading.as_of], set_={"value": statement.excluded.value}
         )
     )
-    await announce_snapshot_change(session)
+    await publish_snapshot_change(session)
 
 
 async def get_sentiment_snapshot(session: AsyncSession) -> SentimentSnapshot | None:
