@@ -30,7 +30,9 @@ class LevelForm(Form):
     class Meta:
         locales = ["es"]
 
-    label = StringField("Etiqueta", render_kw={"maxlength": content.MAX_LEVEL_LABEL_LENGTH})
+    label = StringField(
+        "Etiqueta", default="", render_kw={"maxlength": content.MAX_LEVEL_LABEL_LENGTH}
+    )
     kind = SelectField(
         "Tipo", choices=list(LEVEL_KIND_LABELS.items()), coerce=LevelKind, default=LevelKind.SUPPORT
     )
