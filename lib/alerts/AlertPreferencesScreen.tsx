@@ -6,12 +6,11 @@ import { EmptyState } from '@/lib/components/EmptyState';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { QueryState } from '@/lib/components/QueryState';
 import { ScrollScreen } from '@/lib/components/ScrollScreen';
-import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { StackHeader } from '@/lib/components/StackHeader';
-import { radii } from '@/lib/theme/tokens';
 
 import { useAlertPreferencesQuery } from './alert-preference-queries';
 import { AlertPreferencesForm } from './AlertPreferencesForm';
+import { AlertPreferencesSkeleton } from './AlertPreferencesSkeleton';
 
 export function AlertPreferencesScreen() {
   const { t } = useLingui();
@@ -29,7 +28,7 @@ export function AlertPreferencesScreen() {
   return (
     <ScrollScreen header={header}>
       {isSignedIn ? (
-        <QueryState query={query} skeleton={<PreferencesSkeleton />}>
+        <QueryState query={query} skeleton={<AlertPreferencesSkeleton />}>
           {(preferences) => <AlertPreferencesForm savedPreferences={preferences} />}
         </QueryState>
       ) : (
@@ -41,18 +40,5 @@ export function AlertPreferencesScreen() {
         />
       )}
     </ScrollScreen>
-  );
-}
-
-function PreferencesSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Skeleton />
-      <Skeleton width="60%" />
-      <Skeleton width="30%" height={12} />
-      <Skeleton height={440} radius={radii.card} />
-      <Skeleton width="40%" height={12} />
-      <Skeleton height={190} radius={radii.card} />
-    </SkeletonGroup>
   );
 }
