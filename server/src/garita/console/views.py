@@ -1,7 +1,5 @@
 """Base classes of the console's sections."""
 
-import hashlib
-import json
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import date, datetime
@@ -20,11 +18,11 @@ from starlette.responses import RedirectResponse, Response
 
 from garita.console.context import begin_session
 from garita.console.formats import format_boolean, format_date, format_decimal, format_instant
-from garita.console.forms import ConsoleForm
+from garita.console.forms import ConsoleForm, split_error_messages
+from garita.console.versions import VERSION_FIELD, check_version, compute_version
 from garita.core.error_handlers import convert_to_domain_error
-from garita.core.errors import ConflictError, DomainError, NotFoundError
+from garita.core.errors import DomainError, NotFoundError
 
-VERSION_FIELD = "record_version"
 SAVED_MESSAGE = "Cambios guardados."
 
 
@@ -123,7 +121,8 @@ class ServiceModelView(ConsoleSection, ModelView):
         return labels[column_name]
 
     async def get_form_data_for_edit(self, obj: Any) -> dict[str, Any]:
-        return {**self.get_form_values(obj), VERSION_FIELD: self._compute_version(obj)}
+        values = self.get_form_values(obj)
+        return {**values, VERSION_FIELD: compute_version(values)}
 
     async def get_object_for_edit(self, request: Request) -> Any:
         async with begin_session(request) as session:
@@ -153,14 +152,7 @@ class ServiceModelView(ConsoleSection, ModelView):
         loaded_version = data.pop(VERSION_FIELD)
         async with self._begin_save(request, data) as session:
             record = await self.get_record(session, pk, lock=True)
-            if loaded_version != self._compute_version(record):
-                raise ConflictError(
-                    f"{self.model.__name__} {pk} changed after the form was loaded",
-                    message=(
-                        "Alguien guardó una versión más reciente mientras editabas. "
-                        "Copia tus cambios, abre de nuevo el registro y aplícalos allí."
-                    ),
-                )
+            check_version(loaded_version, self.get_form_values(record))
             await self.update_record(request, session, record, data)
             return record
 
@@ -187,14 +179,6 @@ class ServiceModelView(ConsoleSection, ModelView):
                 yield session
         except Exception as error:
             # SQLAdmin would print any other exception's technical text on the form.
-            domain_error = convert_to_domain_error(error)
-            fields = {name: text for name, text in domain_error.fields.items() if name in values}
-            form_errors = (
-                [] if fields else [*domain_error.fields.values()] or [domain_error.message]
-            )
-            raise ModelValidationError(*form_errors, **fields) from error
+            form_errors, field_errors = split_error_messages(convert_to_domain_error(error), values)
+            raise ModelValidationError(*form_errors, **field_errors) from error
         Flash.success(request, SAVED_MESSAGE)
-
-    def _compute_version(self, record: Any) -> str:
-        serialized_values = json.dumps(self.get_form_values(record), default=str, sort_keys=True)
-        return hashlib.sha256(serialized_values.encode()).hexdigest()
