@@ -44,6 +44,19 @@ async def test_futures_give_the_probability_of_each_range(client, ingest):
     ]
 
 
+async def test_price_noise_at_the_zero_bound_gives_a_certain_hold(ingest):
+    futures = [
+        {"month": "2022-09", "price": "99.9200", "decisionDay": 21},
+        {"month": "2022-10", "price": "99.9250", "decisionDay": None},
+    ]
+
+    response = await ingest(
+        {**SEPTEMBER_2022, "targetLow": "0", "targetHigh": "0.25", "futures": futures}
+    )
+
+    assert response.json()["probHold"] == "100"
+
+
 async def test_older_reading_does_not_replace_a_newer_one(ingest):
     await ingest(SEPTEMBER_2022)
 

@@ -95,7 +95,10 @@ def _get_probabilities(fed_input: FedInput) -> Probabilities:
         )
     if fed_input.futures:
         meeting_month = fed_input.next_meeting.replace(day=1)
-        return derive_probabilities(meeting_month, _index_contracts(fed_input))
+        derived = derive_probabilities(meeting_month, _index_contracts(fed_input))
+        # At the zero bound, price noise implies a share of a cut that cannot happen.
+        is_below_zero = _shift_rate(fed_input.target_low, min(derived)) < 0
+        return {max(derived): Decimal(100)} if is_below_zero else derived
     entered = {item.change_basis_points: item.probability for item in fed_input.probabilities}
     if len(entered) < len(fed_input.probabilities):
         raise InvalidInputError("probabilities must list each changeBasisPoints once")
