@@ -54,3 +54,14 @@ async def test_bad_row_is_reported_with_its_line_and_cause(console):
 
 async def test_missing_file_asks_for_one(console):
     assert "Elige un archivo." in (await console.submit("/calendar-import")).text
+
+
+async def test_json_with_a_lone_surrogate_is_rejected_with_its_item(console):
+    content = (
+        rb'[{"title": "A", "country": "\ud800", "date": "2022-08-14T10:00:00-04:00",'
+        rb' "impact": "Low", "forecast": "", "previous": ""}]'
+    )
+
+    response = await console.submit("/calendar-import", {}, {"file": ("week.json", content)})
+
+    assert "Evento 1: Country dice" in response.text

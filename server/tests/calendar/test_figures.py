@@ -121,3 +121,12 @@ def test_are_figures_equal_ignores_trailing_zeros():
 )
 def test_is_far_from_consensus(actual, consensus, previous, expected):
     assert is_far_from_consensus(actual, consensus, previous) == expected
+
+
+def test_normalize_figure_rejects_a_space_typed_for_the_decimal_point():
+    with pytest.raises(InvalidFigureError, match="is not a figure"):
+        normalize_figure("0 4", FigureUnit.PERCENT)
+
+
+def test_normalize_figure_ignores_a_space_between_thousands():
+    assert normalize_figure("1 870 K") == "1870K"

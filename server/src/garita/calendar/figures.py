@@ -41,6 +41,8 @@ _SINGLE_FIGURE = re.compile(rf"(?P<number>{_NUMBER})(?P<unit>[%KMBT]?)")
 # A bound (<0.10%), an auction (3.49|2.4), a vote (0-2-7) or a range (4.25%-4.50%).
 _COMPOUND_FIGURE = re.compile(rf"[<>]?{_NUMBER}[%KMBT]?(?:[|-]{_NUMBER}[%KMBT]?)*")
 _AMBIGUOUS_COMMA = re.compile(r"[-+]?[1-9][0-9]{0,2},[0-9]{3}[KMBT]?")
+# Any space but one between digits that separates no thousands: "0 4" must not become 04.
+_IGNORED_SPACE = re.compile(r"(?<![0-9]) | (?![0-9])| (?=[0-9]{3})")
 _MISSING_LEADING_ZERO = re.compile(r"(?<![0-9])\.")
 _TYPED_CHARACTERS = str.maketrans({",": ".", "−": "-", "–": "-"})
 
@@ -69,7 +71,7 @@ def parse_figure(text: str | None) -> Figure | None:
 
 def normalize_figure(text: str, default_unit: FigureUnit = FigureUnit.NONE) -> str:
     """Return typed text as it is stored: "0,4" with default_unit PERCENT gives "0.4%"."""
-    compact_text = "".join(text.split()).upper()
+    compact_text = _IGNORED_SPACE.sub("", " ".join(text.split())).upper()
     if default_unit != FigureUnit.PERCENT and _AMBIGUOUS_COMMA.fullmatch(compact_text):
         raise InvalidFigureError(
             f"the comma in {text!r} may separate thousands or decimals; use a decimal point",

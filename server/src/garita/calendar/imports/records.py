@@ -59,13 +59,18 @@ def _read_json_records(text: str) -> Iterator[Record]:
             "JSON must be an array of event objects", "El JSON debe ser una lista de eventos."
         )
     for item_number, item in enumerate(items, start=1):
-        fields = {name.lower(): str(value or "").strip() for name, value in item.items()}
+        fields = {name.lower(): _convert_to_text(value) for name, value in item.items()}
         record = Record(fields, item_number=item_number)
         if missing_names := _list_missing_columns(list(fields)):
             raise record.create_error(
                 f"missing fields: {missing_names}", f"faltan los campos {missing_names}."
             )
         yield record
+
+
+def _convert_to_text(value: object) -> str:
+    # A JSON escape can hold a lone surrogate, which no page or message could encode.
+    return str(value or "").encode(errors="replace").decode().strip()
 
 
 def _read_csv_records(lines: list[str]) -> Iterator[Record]:
