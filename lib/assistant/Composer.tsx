@@ -53,6 +53,7 @@ export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend
       <View style={styles.inputRow}>
         <TextInput
           multiline
+          numberOfLines={draft === '' ? 1 : undefined}
           aria-label={t`Tu pregunta`}
           aria-disabled={!isOnline}
           placeholder={t`Escribe tu pregunta`}
