@@ -47,6 +47,7 @@ test('buying from the limit returns to the typed question and unblocks it', asyn
 
   await pressButton(page, 'Ver planes Premium');
   await pressButton(page, 'Suscribirme');
+  await pressButton(page, 'Continuar');
 
   await page.getByText('Te quedan 95 preguntas hoy').waitFor();
   await getSendButton(page).click({ trial: true });
@@ -63,7 +64,7 @@ test('acceptance 10: the assistant input is disabled in airplane mode', async ()
   await page.getByText('El asistente necesita conexión').waitFor();
   assert.equal(await getInput(page).isEditable(), false);
   await setOffline(page, false);
-  await waitUntil(() => getInput(page).isEditable());
+  await waitUntil('the input is editable', () => getInput(page).isEditable());
 });
 
 test('acceptance 11: a deleted conversation stays gone after a relaunch', async () => {

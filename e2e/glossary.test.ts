@@ -8,7 +8,7 @@ const garita = setUpGarita();
 
 test('the glossary is searchable offline after one visit to Home', async () => {
   const page = await garita.openApp();
-  await waitUntil(() =>
+  await waitUntil('the glossary is stored', () =>
     page.evaluate(() => Object.keys(localStorage).some((key) => key.includes('glossary'))),
   );
 

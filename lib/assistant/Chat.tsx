@@ -54,6 +54,8 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
   // A retry stays possible at the limit, because an interrupted question is already counted.
   const canRetry = isOnline && isAvailable && !chat.isAnswering;
   const canSend = canRetry && !isLimitReached;
+  // The notice scrolls with the content, so that it cannot push the composer under the keyboard.
+  const limitNotice = isLimitReached && !chat.isAnswering ? <LimitNotice quota={quota} /> : null;
   const glossaryAction = { label: t`Abrir el glosario`, onPress: () => router.push('/glossary') };
 
   function sendDraft(question: string) {
@@ -68,6 +70,7 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
       return (
         <ExchangeList
           exchanges={chat.exchanges}
+          footer={limitNotice}
           renderExchange={(exchange) => (
             <ExchangeRow
               exchange={exchange}
@@ -101,6 +104,7 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
     return (
       <ChatWelcome
         topic={chat.articleId ? 'article' : chat.eventId ? 'event' : 'general'}
+        notice={limitNotice}
         canSend={canSend}
         onSend={(question) => consent.requireConsent(() => void chat.sendQuestion(question))}
       />
@@ -113,16 +117,13 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
       return isEmpty ? null : <Notice message={message} action={glossaryAction} />;
     }
     return (
-      <>
-        {isLimitReached && !chat.isAnswering && <LimitNotice quota={quota} />}
-        <Composer
-          draft={draft}
-          remainingCount={quota?.remaining}
-          canSend={canSend}
-          onChangeDraft={onChangeDraft}
-          onSend={sendDraft}
-        />
-      </>
+      <Composer
+        draft={draft}
+        remainingCount={quota?.remaining}
+        canSend={canSend}
+        onChangeDraft={onChangeDraft}
+        onSend={sendDraft}
+      />
     );
   }
 

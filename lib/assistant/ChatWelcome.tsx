@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/lib/components/Icon';
 import { Illustration } from '@/lib/components/Illustration';
@@ -8,6 +9,8 @@ import { PressableScale } from '@/lib/components/PressableScale';
 import { Text } from '@/lib/components/Text';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
+
+const MIN_ILLUSTRATED_HEIGHT = 800;
 
 const SUGGESTIONS_BY_TOPIC = {
   general: [
@@ -29,13 +32,16 @@ const SUGGESTIONS_BY_TOPIC = {
 
 interface ChatWelcomeProps {
   topic: keyof typeof SUGGESTIONS_BY_TOPIC;
+  /** Replaces the suggested questions. */
+  notice: ReactNode;
   canSend: boolean;
   onSend: (question: string) => void;
 }
 
-export function ChatWelcome({ topic, canSend, onSend }: ChatWelcomeProps) {
+export function ChatWelcome({ topic, notice, canSend, onSend }: ChatWelcomeProps) {
   const { t } = useLingui();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const questions = SUGGESTIONS_BY_TOPIC[topic].map((suggestion) => t(suggestion));
 
   return (
@@ -45,24 +51,25 @@ export function ChatWelcome({ topic, canSend, onSend }: ChatWelcomeProps) {
       contentContainerStyle={styles.content}
     >
       <View style={styles.introduction}>
-        {topic === 'general' && <Illustration name="chat" />}
+        {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name="chat" />}
         <Text role="heading" variant="headline" align="center">{t`¿Qué quieres entender?`}</Text>
         <Text color="textTertiary" align="center">
           {t`Explico noticias, datos y términos en palabras sencillas. No doy señales de compra o venta.`}
         </Text>
       </View>
-      {questions.map((question) => (
-        <PressableScale
-          key={question}
-          pressedScale={0.99}
-          disabled={!canSend}
-          onPress={() => onSend(question)}
-          style={styles.suggestion}
-        >
-          <Text style={styles.suggestionText}>{question}</Text>
-          <Icon name="arrow-up-right" size={18} color="positive" />
-        </PressableScale>
-      ))}
+      {notice ??
+        questions.map((question) => (
+          <PressableScale
+            key={question}
+            pressedScale={0.99}
+            disabled={!canSend}
+            onPress={() => onSend(question)}
+            style={styles.suggestion}
+          >
+            <Text style={styles.suggestionText}>{question}</Text>
+            <Icon name="arrow-up-right" size={18} color="positive" />
+          </PressableScale>
+        ))}
     </ScrollView>
   );
 }

@@ -35,7 +35,8 @@ export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend
   function getHint() {
     if (!isOnline) return t`El asistente necesita conexión`;
     if (isTooLong) return t`Acorta tu pregunta para enviarla`;
-    if (!remainingCount) return '';
+    if (remainingCount === undefined) return '';
+    if (remainingCount === 0) return t`No te quedan preguntas hoy`;
     return t`${plural(remainingCount, { one: 'Te queda # pregunta hoy', other: 'Te quedan # preguntas hoy' })}`;
   }
 

@@ -15,10 +15,11 @@ const FOLLOW_DISTANCE = 48;
 interface ExchangeListProps {
   exchanges: Exchange[];
   renderExchange: (exchange: Exchange) => ReactElement;
+  footer: ReactElement | null;
 }
 
 /** Follows the end of the conversation as it grows, unless the reader has scrolled away. */
-export function ExchangeList({ exchanges, renderExchange }: ExchangeListProps) {
+export function ExchangeList({ exchanges, renderExchange, footer }: ExchangeListProps) {
   const listRef = useRef<FlatList<Exchange>>(null);
   const isFollowing = useRef(true);
   const contentHeight = useRef(0);
@@ -45,6 +46,7 @@ export function ExchangeList({ exchanges, renderExchange }: ExchangeListProps) {
       data={exchanges}
       keyExtractor={(exchange) => exchange.id}
       renderItem={({ item }) => renderExchange(item)}
+      ListFooterComponent={footer}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -86,8 +86,7 @@ export function useDeleteConversationMutation() {
         if (!hasErrorCode(error, 'conversation_not_found')) throw error;
       }
     },
-    onSuccess: async (_, conversationId) => {
-      await queryClient.cancelQueries({ queryKey: CONVERSATION_LIST_KEY });
+    onSuccess: (_, conversationId) => {
       // A chat that still shows the conversation refetches it, finds it gone and starts afresh.
       const queryKey = createConversationKey(conversationId);
       void queryClient.resetQueries({ queryKey });
@@ -103,6 +102,7 @@ export function useDeleteConversationMutation() {
             })),
           },
       );
+      void queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY });
     },
   });
 }

@@ -18,10 +18,12 @@ interface GlossaryTermSheetProps {
   onClose: () => void;
 }
 
-/** Returns the aliases that do not start like the name, which leaves out its plurals. */
-function listSynonyms({ name, aliases }: GlossaryEntry): string[] {
+/** Leaves out the aliases that the definition gives, and plurals, which start like the name. */
+function listSynonyms({ name, aliases, definition }: GlossaryEntry): string[] {
   const stem = foldText(name).slice(0, STEM_LENGTH);
-  return aliases.filter((alias) => !foldText(alias).startsWith(stem));
+  return aliases.filter(
+    (alias) => !foldText(alias).startsWith(stem) && !foldText(definition).includes(foldText(alias)),
+  );
 }
 
 export function GlossaryTermSheet({ termId, onClose }: GlossaryTermSheetProps) {

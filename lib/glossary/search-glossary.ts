@@ -1,7 +1,7 @@
 import type { GlossaryEntry } from './glossary-queries';
 import { foldText } from './term-matching';
 
-/** Returns the entries that match `query`: exact names, then partial names, then definitions. */
+/** Returns the entries that match `query`: exact matches, then names, aliases and definitions. */
 export function searchGlossary(entries: GlossaryEntry[], query: string): GlossaryEntry[] {
   const foldedQuery = foldText(query).trim().replace(/\s+/g, ' ');
   if (foldedQuery === '') return entries;
@@ -13,6 +13,7 @@ export function searchGlossary(entries: GlossaryEntry[], query: string): Glossar
   return [
     ...new Set([
       ...entries.filter((entry) => getPhrases(entry).includes(foldedQuery)),
+      ...entries.filter((entry) => hasAllWords(foldText(entry.name))),
       ...entries.filter((entry) => getPhrases(entry).some(hasAllWords)),
       ...entries.filter((entry) => hasAllWords(foldText(entry.definition))),
     ]),

@@ -1,6 +1,7 @@
 from typing import Any
 
 from sqladmin.filters import StaticValuesFilter
+from sqlalchemy import Select, func
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from wtforms import SelectField, TextAreaField
@@ -67,11 +68,13 @@ class GlossaryTermView(ServiceModelView, model=GlossaryTerm):
     }
     column_searchable_list = [GlossaryTerm.name, GlossaryTerm.aliases, GlossaryTerm.definition]
     column_filters = [StaticValuesFilter(GlossaryTerm.category, CATEGORY_CHOICES, "Categoría")]
-    column_default_sort = (GlossaryTerm.name, False)
 
     form = GlossaryTermForm
     create_label = "Nuevo término"
     remove_label = "Eliminar"
+
+    def sort_query(self, stmt: Select[GlossaryTerm], request: Request) -> Select[GlossaryTerm]:
+        return stmt.order_by(func.lower(GlossaryTerm.name))
 
     def get_form_values(self, record: GlossaryTerm) -> dict[str, Any]:
         return {**super().get_form_values(record), "aliases": ", ".join(record.aliases)}

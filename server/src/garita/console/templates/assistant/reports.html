@@ -17,7 +17,7 @@
         <span class="caption">{{ report.created_at | format_instant }}</span>
       </header>
       <h2 class="report-question">{{ report.question_text }}</h2>
-      <p class="report-answer">{{ report.answer_text }}</p>
+      <p class="report-answer">{{ report.answer_text | replace("**", "") }}</p>
       {% if is_reviewed %}
         <p class="caption">Revisada el {{ report.reviewed_at | format_instant }}</p>
       {% else %}
