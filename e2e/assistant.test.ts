@@ -63,7 +63,16 @@ test('acceptance 10: the assistant input is disabled in airplane mode', async ()
 
   await page.getByText('El asistente necesita conexión').waitFor();
   assert.equal(await getInput(page).isEditable(), false);
+});
+
+test('the assistant input is enabled again when the network returns', async () => {
+  const page = await garita.openApp({ path: '/assistant', login: 'new' });
+  await page.getByText('Te quedan 5 preguntas hoy').waitFor();
+  await setOffline(page, true);
+  await page.getByText('El asistente necesita conexión').waitFor();
+
   await setOffline(page, false);
+
   await waitUntil('the input is editable', () => getInput(page).isEditable());
 });
 
