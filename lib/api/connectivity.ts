@@ -1,5 +1,8 @@
 import { calculateRetryDelay } from './backoff';
 
+/** A server that fails again within this time of a recovery is flapping. */
+const FLAPPING_WINDOW_MS = 10_000;
+
 /**
  * Tracks whether the app is online: the phone has a network and the server answers. While the
  * server does not, it probes with backoff, in the foreground only.
@@ -8,6 +11,8 @@ export class Connectivity {
   private hasNetwork = true;
   private isServerReachable = true;
   private isForeground = false;
+  private isFlapping = false;
+  private recoveryTime = -Infinity;
   private probeCount = 0;
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
@@ -37,10 +42,27 @@ export class Connectivity {
 
   setServerReachable(isReachable: boolean): void {
     const wasOnline = this.isOnline();
-    this.isServerReachable = isReachable;
-    if (isReachable) this.stopProbing();
-    else this.scheduleProbe();
+    if (isReachable) this.recordAnswer();
+    else this.recordFailure();
     this.notifyIfChanged(wasOnline);
+  }
+
+  private recordAnswer(): void {
+    // Each recovery refetches, so a flapping server would be asked again in a tight loop.
+    const isBackingOff = this.isFlapping && this.probeTimer !== undefined;
+    if (this.isServerReachable || isBackingOff) return;
+    this.isServerReachable = true;
+    this.recoveryTime = Date.now();
+    this.cancelProbe();
+  }
+
+  private recordFailure(): void {
+    if (this.isServerReachable) {
+      this.isFlapping = Date.now() - this.recoveryTime < FLAPPING_WINDOW_MS;
+      if (!this.isFlapping) this.probeCount = 0;
+    }
+    this.isServerReachable = false;
+    this.scheduleProbe();
   }
 
   private shouldProbe(): boolean {
@@ -56,14 +78,14 @@ export class Connectivity {
     }, calculateRetryDelay(this.probeCount));
   }
 
-  private stopProbing(): void {
+  private cancelProbe(): void {
     clearTimeout(this.probeTimer);
     this.probeTimer = undefined;
-    this.probeCount = 0;
   }
 
   private restartProbing(): void {
-    this.stopProbing();
+    this.cancelProbe();
+    this.probeCount = 0;
     if (this.shouldProbe()) this.probeServer();
   }
 

@@ -103,6 +103,21 @@ describe('connectivity', () => {
     expect(queryFn).toHaveBeenCalledTimes(1);
   });
 
+  it('backs off while one request fails after each reconnect and a later one succeeds', async () => {
+    const queryFn = jest.fn(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      dataLayer.connectivity.setServerReachable(false);
+      setTimeout(() => dataLayer.connectivity.setServerReachable(true), 100);
+      throw new Error('Bad Gateway');
+    });
+    const options = { queryKey: ['public', 'feed'] as const, queryFn };
+    new QueryObserver(dataLayer.queryClient, options).subscribe(() => {});
+
+    await jest.advanceTimersByTimeAsync(2 * MAX_RETRY_DELAY_MS);
+
+    expect(queryFn.mock.calls.length).toBeLessThan(10);
+  });
+
   it('refetches stale queries on return to the foreground', async () => {
     const queryFn = await observeStaleQuery();
 
