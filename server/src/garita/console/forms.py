@@ -6,6 +6,7 @@ from decimal import Decimal
 from typing import Any
 
 from markupsafe import Markup
+from starlette.datastructures import FormData
 from wtforms import DateTimeLocalField, Field, FileField, Form, HiddenField, StringField
 from wtforms.widgets import HiddenInput, TextInput
 
@@ -28,6 +29,20 @@ def split_error_messages(
 class ConsoleForm(Form):
     class Meta:
         locales = ["es"]
+
+        def wrap_formdata(self, form: Form, formdata: FormData | None) -> FormData | None:
+            """Drop a file sent for a field that takes text, since its parser expects a str."""
+            if formdata is None:
+                return None
+            file_names = {field.name for field in form if isinstance(field, FileField)}
+            items = formdata.multi_items()
+            return FormData(
+                [
+                    (name, item)
+                    for name, item in items
+                    if isinstance(item, str) or name in file_names
+                ]
+            )
 
     record_version = HiddenField()
 
@@ -59,7 +74,8 @@ class InstantField(DateTimeLocalField):
     def process_formdata(self, valuelist: list[Any]) -> None:
         super().process_formdata(valuelist)
         if valuelist and self.data is not None:
-            if not 1900 <= self.data.year < 2200:
+            # The end of 2199 in Puerto Rico is past the range of an Instant.
+            if not 1900 <= self.data.year < 2199:
                 raise ValueError("Revisa el año.")
             self.data = self.data.replace(tzinfo=PUERTO_RICO_TIME_ZONE).astimezone(UTC)
 
@@ -109,6 +125,9 @@ class RichTextField(StringField):
     """HTML edited with Trix. The service that stores it must sanitize it."""
 
     widget = _RichTextWidget()
+
+    def __init__(self, label: str, **options: Any) -> None:
+        super().__init__(label, default="", **options)
 
 
 class UploadField(FileField):
