@@ -5,6 +5,7 @@ import { radii, spacing } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useIosAnnouncement } from './live-region';
 import { Text } from './Text';
 
 const TONES = {
@@ -28,6 +29,8 @@ interface NoticeProps {
 export function Notice({ tone = 'info', icon, title, message, action, style }: NoticeProps) {
   const styles = useStyles();
   const isError = tone === 'error';
+  useIosAnnouncement(tone === 'info' ? undefined : message);
+
   return (
     <View style={[styles.notice, isError && styles.errorNotice, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={18} color={TONES[tone].color} />

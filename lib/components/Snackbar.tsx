@@ -1,8 +1,10 @@
 import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, radii, spacing } from '@/lib/theme/tokens';
+
+import { announceOnIos } from './live-region';
 
 const DURATION_MS = 5000;
 
@@ -34,10 +36,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setContent((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
     setIsVisible(true);
-    // Paper marks the snackbar as a live region, which only Android announces.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    announceOnIos(message);
   }, []);
 
   return (

@@ -14,6 +14,7 @@ import { DISABLED_OPACITY, spacing, textStyles } from '@/lib/theme/tokens';
 
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { useIosAnnouncement } from './live-region';
 import { Text } from './Text';
 
 export interface TextFieldHandle {
@@ -55,6 +56,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const message = error ?? hint;
 
+  useIosAnnouncement(error);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   const revealButton = secureTextEntry && (
