@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 
+import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
 import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -31,31 +34,46 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useLingui();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+
   return (
     <Portal>
-      <Dialog visible={visible} onDismiss={onCancel} style={styles.dialog}>
-        <View role="alertdialog" aria-label={title} style={styles.content}>
-          <Text role="heading" variant="sectionTitle">
-            {title}
-          </Text>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'destructive' : 'filled'}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel ?? t`Cancelar`} variant="neutral" onPress={onCancel} />
-        </View>
-      </Dialog>
+      {/* Paper's Dialog gives its backdrop an English label that cannot be replaced. */}
+      <Modal
+        visible={visible}
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t`Cerrar el diálogo`}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * MAX_HEIGHT_RATIO }}>
+          <View role="alertdialog" aria-label={title} style={styles.content}>
+            <Text role="heading" variant="sectionTitle">
+              {title}
+            </Text>
+            <Text color="textSecondary" style={styles.message}>
+              {message}
+            </Text>
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'destructive' : 'filled'}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel ?? t`Cancelar`} variant="neutral" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </Modal>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.sheet },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.md },
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    marginHorizontal: spacing.xxl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
   message: { marginBottom: spacing.md },
-});
+}));

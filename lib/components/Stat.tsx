@@ -12,7 +12,7 @@ export function Stat({ label, value, color }: { label: string; value: string; co
       <Text variant="footnote" color="textTertiary">
         {label}
       </Text>
-      <Text variant="bodyStrong" color={color} tabular>
+      <Text variant="bodyStrong" color={color} tabular numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
     </View>
