@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 
 import { FAKE_API_URL } from '@/lib/testing/fake-server';
@@ -87,6 +88,16 @@ it('plays the video with the token in a header and not in the URL', async () => 
     uri: `${FAKE_API_URL}/course/videos/1`,
     headers: { Authorization: `Bearer ${STORED_TOKEN}` },
   });
+});
+
+it('pauses the video when another screen opens', async () => {
+  await renderLesson('pips');
+  await pressButton('Reproducir el video');
+
+  act(() => router.push('/calendar'));
+
+  const player = jest.mocked(useVideoPlayer).mock.results.at(-1).value;
+  expect(player.pause).toHaveBeenCalled();
 });
 
 it('says when a lesson no longer exists', async () => {

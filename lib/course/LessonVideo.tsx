@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -58,6 +59,8 @@ export function LessonVideo({ videoUrl }: { videoUrl: string }) {
 
 function Player({ source, onError }: { source: VideoSource; onError: () => void }) {
   const player = useVideoPlayer(source);
+  const isFocused = useIsFocused();
+
   useEffect(() => {
     const subscription = player.addListener('statusChange', ({ status }) => {
       if (status === 'error') onError();
@@ -65,6 +68,12 @@ function Player({ source, onError }: { source: VideoSource; onError: () => void 
     player.play();
     return () => subscription.remove();
   }, [player, onError]);
+
+  // The lesson stays mounted under a screen that a notification or a link opens.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [player, isFocused]);
+
   return (
     <View style={styles.frame}>
       <GradientBackground gradient="gold" />
