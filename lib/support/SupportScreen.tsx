@@ -24,6 +24,11 @@ export function SupportScreen() {
   const query = useTicketsQuery();
   const refreshControl = useRefreshControl(query.refetch);
 
+  function loadNextPage() {
+    // Without a next page, fetchNextPage sends no request but still advances dataUpdatedAt.
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
   const screen = (
     <Screen
       header={
@@ -64,7 +69,7 @@ export function SupportScreen() {
             ItemSeparatorComponent={TicketSeparator}
             // A new ticket goes on top and must come into view.
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={loadNextPage}
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           />

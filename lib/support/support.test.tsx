@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   buildExpiredEntitlement,
@@ -40,6 +40,19 @@ describe('SupportScreen', () => {
 
     expect(await screen.findByText('Respondida')).toBeOnTheScreen();
     expect(screen.getByText('Es 0.0001.')).toBeOnTheScreen();
+  });
+
+  it('keeps the time of the last update when the list is scrolled to its end offline', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-13T10:00:00-04:00') });
+    const { server } = await renderTickets([TICKET]);
+    const ticket = await screen.findByText('Respondida');
+    act(() => server.setOffline(true));
+    jest.setSystemTime(new Date('2027-01-13T11:00:00-04:00'));
+
+    fireEvent(ticket, 'endReached');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByText(/actualizado 10:00/)).toBeOnTheScreen();
   });
 
   it('shows a ticket whose status is unknown', async () => {
