@@ -50,8 +50,8 @@ export function DevMenu({ push, billing }: { push: FakePush; billing: FakeBillin
           message="Las noticias, los precios y las cifras son inventados. Las compras no cobran."
         />
         <ListGroup title="Cuentas de prueba">
-          {Object.entries(logins).map(([role, { email, password }]) => (
-            <ListRow key={role} title={email} subtitle={password} value={role} />
+          {Object.values(logins).map(({ email, password }) => (
+            <ListRow key={email} title={email} subtitle={password} />
           ))}
         </ListGroup>
         <PushMenuSection push={push} onClose={() => setIsOpen(false)} />

@@ -20,7 +20,6 @@ export class SessionStore {
   private orphanToken: string | null = null;
   private readonly listeners = new Set<() => void>();
   private readonly rejectionListeners = new Set<() => void>();
-  private readonly signOutTasks = new Set<() => Promise<unknown>>();
 
   constructor(
     private readonly dataLayer: DataLayer,
@@ -38,12 +37,6 @@ export class SessionStore {
   subscribeToRejection(listener: () => void): () => void {
     this.rejectionListeners.add(listener);
     return () => this.rejectionListeners.delete(listener);
-  }
-
-  /** Runs task at each online sign-out, while the token is still valid. */
-  addSignOutTask(task: () => Promise<unknown>): () => void {
-    this.signOutTasks.add(task);
-    return () => this.signOutTasks.delete(task);
   }
 
   /** Loads the session and its cached queries from storage. Sends no request and never rejects. */
@@ -79,9 +72,6 @@ export class SessionStore {
 
   /** Signs out on this phone, online or not, and revokes the token as soon as it can. */
   async signOut(): Promise<void> {
-    if (this.dataLayer.connectivity.isOnline()) {
-      await Promise.allSettled([...this.signOutTasks].map((task) => task()));
-    }
     if (!this.session) return;
 
     this.orphanToken = this.session.token;

@@ -2,31 +2,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import type { Schemas } from '@/lib/api/api-types';
+import { parseStoredValue, writeStoredValue } from '@/lib/storage/stored-value';
 
 export type User = Schemas['UserProfile'];
 
 const USER_KEY = 'account.user';
 
-const storedUserSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    id: v.string(),
-    email: v.string(),
-    displayName: v.nullable(v.string()),
-    createdAt: v.string(),
-    locale: v.literal('es'),
-  }),
-);
+const storedUserSchema = v.object({
+  id: v.string(),
+  email: v.string(),
+  displayName: v.nullable(v.string()),
+  createdAt: v.string(),
+  locale: v.literal('es'),
+});
 
 /** Returns null when no user is stored or the record is corrupt. */
 export async function readStoredUser(): Promise<User | null> {
-  const result = v.safeParse(storedUserSchema, await AsyncStorage.getItem(USER_KEY));
-  return result.success ? result.output : null;
+  return parseStoredValue(await AsyncStorage.getItem(USER_KEY), storedUserSchema) ?? null;
 }
 
 export function writeStoredUser(user: User): Promise<void> {
-  return AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+  return writeStoredValue(USER_KEY, user);
 }
 
 export function deleteStoredUser(): Promise<void> {

@@ -4,7 +4,7 @@ import { hashKey, type QueryCacheNotifyEvent, type QueryClient } from '@tanstack
 import { parseRow, serializeRow } from './cache-row';
 import { clearPrivateQueries, isPersistedQuery } from './query-client';
 
-export const ROW_KEY_PREFIX = 'query:';
+const ROW_KEY_PREFIX = 'query:';
 export const MAX_ROW_COUNT = 300;
 
 /** In UTF-16 code units. AsyncStorage's database on Android holds 6 MB in all. */

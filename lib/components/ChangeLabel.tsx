@@ -9,18 +9,11 @@ interface ChangeLabelProps {
   changePct: NumberInput;
   /** Text after the percentage, such as "hoy". */
   suffix?: string;
-  /** Greys the label out, for a stale quote. */
-  muted?: boolean;
   variant?: TextVariant;
 }
 
 /** "▲ 0.82%": the direction shows as a shape as well as a colour. */
-export function ChangeLabel({
-  changePct,
-  suffix,
-  muted = false,
-  variant = 'captionStrong',
-}: ChangeLabelProps) {
+export function ChangeLabel({ changePct, suffix, variant = 'captionStrong' }: ChangeLabelProps) {
   const { t } = useLingui();
   const percentage = formatPercent(Math.abs(Number(changePct)));
   const amount = suffix ? `${percentage} ${suffix}` : percentage;
@@ -36,7 +29,7 @@ export function ChangeLabel({
 
   const { text, label, color } = describeChange();
   return (
-    <Text aria-label={label} variant={variant} color={muted ? 'textTertiary' : color} tabular>
+    <Text aria-label={label} variant={variant} color={color} tabular>
       {text}
     </Text>
   );

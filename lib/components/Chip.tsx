@@ -12,7 +12,6 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  disabled?: boolean;
   leading?: ReactNode;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -22,7 +21,6 @@ export function Chip({
   label,
   onPress,
   selected,
-  disabled,
   leading,
   trailingIcon,
   accessibilityLabel = label,
@@ -33,7 +31,6 @@ export function Chip({
     <PressableScale
       aria-label={accessibilityLabel}
       aria-selected={selected}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

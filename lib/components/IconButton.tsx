@@ -15,7 +15,6 @@ interface IconButtonProps {
   color?: ColorName;
   size?: number;
   variant?: 'plain' | 'tonal' | 'filled';
-  selected?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,7 +26,6 @@ export function IconButton({
   variant = 'plain',
   color = variant === 'filled' ? 'onPrimary' : 'textPrimary',
   size = 22,
-  selected,
   disabled,
   style,
 }: IconButtonProps) {
@@ -35,7 +33,6 @@ export function IconButton({
   return (
     <PressableScale
       aria-label={label}
-      aria-selected={selected}
       disabled={disabled}
       pressedScale={0.9}
       onPress={() => onPress()}

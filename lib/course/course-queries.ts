@@ -7,7 +7,7 @@ import { usePremiumAccess } from '@/lib/billing/use-premium-access';
 export type Course = Schemas['CourseContent'];
 export type Mentorship = Schemas['ScheduledMentorship'];
 
-export const COURSE_QUERY_KEY = ['account', 'course'] as const;
+const COURSE_QUERY_KEY = ['account', 'course'] as const;
 export const PROGRESS_QUERY_KEY = [...COURSE_QUERY_KEY, 'progress'] as const;
 
 export function useCourseQuery() {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSession } from '@/lib/account/use-session';
+import { getUserInitial } from '@/lib/account/user-initial';
 import { Icon } from '@/lib/components/Icon';
 import { IconButton } from '@/lib/components/IconButton';
 import { Logo } from '@/lib/components/Logo';
@@ -48,8 +49,6 @@ function ProfileButton() {
   const { t } = useLingui();
   const styles = useStyles();
   const { user } = useSession();
-  // Destructuring splits by code point, so a name that starts with an emoji stays whole.
-  const [initial] = user?.displayName || user?.email || '';
 
   return (
     <PressableScale
@@ -59,9 +58,9 @@ function ProfileButton() {
       style={styles.profileButton}
     >
       <View style={styles.avatar}>
-        {initial ? (
+        {user ? (
           <Text variant="bodyStrong" allowFontScaling={false}>
-            {initial.toUpperCase()}
+            {getUserInitial(user)}
           </Text>
         ) : (
           <Icon name="user" size={18} />

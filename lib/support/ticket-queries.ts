@@ -6,7 +6,7 @@ import { useApi } from '@/lib/api/DataProvider';
 
 export type Ticket = Schemas['Ticket'];
 
-export const TICKETS_QUERY_KEY = ['account', 'support', 'tickets'] as const;
+const TICKETS_QUERY_KEY = ['account', 'support', 'tickets'] as const;
 
 export function useTicketsQuery() {
   const api = useApi();

@@ -11,6 +11,7 @@ import { radii, spacing } from '@/lib/theme/tokens';
 import type { User } from '../stored-user';
 import { useRequireAccount } from '../use-require-account';
 import { useSession } from '../use-session';
+import { getUserInitial } from '../user-initial';
 
 const AVATAR_SIZE = 64;
 
@@ -22,15 +23,13 @@ export function ProfileHeader() {
 function MemberHeader({ user }: { user: User }) {
   const { t } = useLingui();
   const styles = useStyles();
-  // Destructuring splits by code point, so a name that starts with an emoji stays whole.
-  const [initial = ''] = user.displayName ?? user.email;
   const joinMonth = formatDatePattern(user.createdAt, "MMMM 'de' y");
 
   return (
     <View style={styles.member}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="headline" allowFontScaling={false}>
-          {initial.toUpperCase()}
+          {getUserInitial(user)}
         </Text>
       </View>
       <View style={styles.identity}>
