@@ -77,7 +77,8 @@ export class Garita {
       colorScheme: options.theme,
       timezoneId: options.timeZone ?? 'America/Puerto_Rico',
       locale: options.locale ?? 'es-PR',
-      permissions: ['clipboard-read', 'clipboard-write'],
+      // A document loaded while offline needs local network access to call the loopback API again.
+      permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
       storageState: {
         cookies: [],
         origins: [{ origin: this.appUrl, localStorage: await this.createStorage(options) }],
