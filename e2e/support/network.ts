@@ -10,7 +10,6 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   }
   await page.context().setOffline(isOffline);
   if (!isOffline) {
-    await page.unroute(appPattern, fulfillFromNode);
     // Chromium omits this event in a document that was loaded while offline.
     await page.evaluate(() => window.dispatchEvent(new Event('online')));
   }
