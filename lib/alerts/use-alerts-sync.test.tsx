@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
 
 import { createErrorReply, FakeServer } from '@/lib/testing/fake-server';
 import { MemoryPush } from '@/lib/testing/MemoryPush';
@@ -11,6 +12,16 @@ import { useAlertsSync } from './use-alerts-sync';
 function AlertsHarness() {
   useAlertsSync();
   return null;
+}
+
+/** Like the app's root layout, it subscribes to taps in the commit that mounts the navigator. */
+function AlertsLayout() {
+  return (
+    <>
+      <Stack />
+      <AlertsHarness />
+    </>
+  );
 }
 
 function createPush(overrides: Partial<MemoryPush> = {}) {
@@ -98,6 +109,15 @@ describe('notification taps', () => {
 
     await waitFor(() => expect(app.getPathname()).toBe('/calendar'));
     expect(app.getSearchParams()).toMatchObject({ eventId: 'cpi' });
+  });
+
+  it('opens the article of the launching tap above the first screen', async () => {
+    const push = createPush({ launchTarget: { articleId: 'close-1' } });
+
+    const app = await renderApp(<></>, { services: { push }, routes: { _layout: AlertsLayout } });
+
+    await waitFor(() => expect(app.getPathname()).toBe('/articles/close-1'));
+    expect(router.canGoBack()).toBe(true);
   });
 
   it('opens the article of a briefing notice', async () => {

@@ -31,6 +31,12 @@ function emitResponse(response: Notifications.NotificationResponse) {
   library.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
 }
 
+function setPermissionStatus(status: { granted: boolean; canAskAgain: boolean }) {
+  library.getPermissionsAsync.mockResolvedValue(
+    status as Notifications.NotificationPermissionsStatus,
+  );
+}
+
 beforeEach(() => jest.resetAllMocks());
 
 describe('createDevicePush', () => {
@@ -39,15 +45,14 @@ describe('createDevicePush', () => {
     [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
     [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
   ])('maps the permission %j to %s', async (status, expectedPermission) => {
-    library.getPermissionsAsync.mockResolvedValue(
-      status as Notifications.NotificationPermissionsStatus,
-    );
+    setPermissionStatus(status);
 
     expect(await createDevicePush().getPermission()).toBe(expectedPermission);
   });
 
   it("creates Android's channels before the prompt", async () => {
     let channelIds: string[] = [];
+    setPermissionStatus({ granted: false, canAskAgain: true });
     library.requestPermissionsAsync.mockImplementation(async () => {
       channelIds = library.setNotificationChannelAsync.mock.calls.map(([id]) => id);
       return { granted: true } as Notifications.NotificationPermissionsStatus;
@@ -56,6 +61,13 @@ describe('createDevicePush', () => {
     await createDevicePush().requestPermission();
 
     expect(channelIds).toEqual(Platform.OS === 'android' ? ['alerts', 'reminders'] : []);
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    setPermissionStatus({ granted: true, canAskAgain: true });
+
+    expect(await createDevicePush().requestPermission()).toBe('granted');
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('reports the launching tap once, although it also arrives as an event', () => {

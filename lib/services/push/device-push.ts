@@ -62,6 +62,9 @@ export function createDevicePush(): PushService {
     getPermission,
 
     async requestPermission() {
+      // On Android a request pauses the activity even without a prompt, and AppState then reports
+      // the background, which closes the update stream.
+      if ((await getPermission()) === 'granted') return 'granted';
       await createAndroidChannels();
       const { granted } = await Notifications.requestPermissionsAsync();
       return granted ? 'granted' : 'denied';
