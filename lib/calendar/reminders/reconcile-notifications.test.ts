@@ -57,6 +57,27 @@ describe('reconcileNotifications', () => {
     ]);
   });
 
+  it('schedules the later notifications after the system rejects one', async () => {
+    const { push, reconcile } = createScheduler();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(push, 'scheduleNotification').mockRejectedValueOnce(new Error('Rejected'));
+
+    expect(await reconcile([buildReminder('cpi', 20), buildReminder('gdp', 60)])).toMatchObject([
+      { id: 'reminder-gdp' },
+    ]);
+  });
+
+  it("reminds at the event's time after the system rejected the advance notification", async () => {
+    const { push, reconcile } = createScheduler();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(push, 'scheduleNotification').mockRejectedValueOnce(new Error('Rejected'));
+    await reconcile([buildReminder('cpi', 20)]);
+
+    expect(await reconcile([buildReminder('cpi', 20)], 6)).toMatchObject([
+      { triggerTime: getTimeAfter(20) },
+    ]);
+  });
+
   it('reschedules a moved event', async () => {
     const { reconcile } = createScheduler();
     await reconcile([buildReminder('cpi', 20)]);

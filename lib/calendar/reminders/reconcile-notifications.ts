@@ -71,7 +71,14 @@ export async function reconcileNotifications(
   // Unchanged notifications are scheduled again, which makes them exact after the user allows
   // exact alarms. One that is overdue is left alone, since Android may still deliver it.
   for (const notification of notifications) {
-    if (notification.triggerTime > currentTime) await push.scheduleNotification(notification);
+    if (notification.triggerTime <= currentTime) continue;
+    try {
+      await push.scheduleNotification(notification);
+    } catch (error) {
+      // iOS rejects a triggerTime that has passed since currentTime was read.
+      console.warn(`Failed to schedule the notification ${notification.id}`, error);
+      delete triggerTimes[notification.id];
+    }
   }
   return triggerTimes;
 }
