@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { addWeeks } from 'date-fns/addWeeks';
 import { router } from 'expo-router';
 
 import type { CalendarEvent } from '@/lib/calendar/calendar-event';
@@ -32,6 +33,15 @@ async function pressButton(name: string | RegExp) {
 async function chooseHighImportance() {
   await pressButton('Importancia');
   await userEvent.press(await screen.findByRole('radio', { name: /Solo alta/ }));
+}
+
+function buildPushUrl(eventId: string) {
+  return `/calendar?eventId=${eventId}&openedAt=${Date.now()}` as const;
+}
+
+async function advanceToNextWeek() {
+  jest.setSystemTime(addWeeks(NOW, 1));
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
@@ -130,6 +140,15 @@ describe('filters', () => {
     expect(screen.queryByText('Ventas de cemento')).not.toBeOnTheScreen();
   });
 
+  it('follows the clock into the next week after a change of filter', async () => {
+    await renderCalendar(serveEvents([buildEvent()]));
+    await chooseHighImportance();
+
+    await advanceToNextWeek();
+
+    expect(screen.getByText('Esta semana · 17 – 23 ene')).toBeOnTheScreen();
+  });
+
   it('filters by country', async () => {
     await renderCalendar(serveEvents([buildEvent(), minorEvent]));
 
@@ -183,7 +202,7 @@ describe('a link with eventId', () => {
     await chooseHighImportance();
     await pressButton('Semana siguiente');
 
-    await act(async () => router.navigate('/calendar?eventId=old&openedAt=1'));
+    await act(async () => router.navigate(buildPushUrl('old')));
 
     expect(await screen.findByRole('button', { name: /^Ventas de cemento/ })).toBeSelected();
   });
@@ -199,13 +218,22 @@ describe('a link with eventId', () => {
   });
 
   it('focuses the same event again after the reader changed week', async () => {
-    await renderCalendar(serveEvents([buildEvent()]), '/calendar?eventId=cpi&openedAt=1');
+    await renderCalendar(serveEvents([buildEvent()]), buildPushUrl('cpi'));
     await screen.findByText('IPC mensual');
     await pressButton('Semana siguiente');
 
-    await act(async () => router.navigate('/calendar?eventId=cpi&openedAt=2'));
+    await act(async () => router.navigate(buildPushUrl('cpi')));
 
     expect(await screen.findByRole('button', { name: /^IPC mensual/ })).toBeSelected();
+  });
+
+  it('returns to the current week on a later day than the tap', async () => {
+    await renderCalendar(serveEvents([buildEvent()]), buildPushUrl('cpi'));
+    await screen.findByText('IPC mensual');
+
+    await advanceToNextWeek();
+
+    expect(screen.getByText('Esta semana · 17 – 23 ene')).toBeOnTheScreen();
   });
 
   it('shows the current week and a notice when the event does not exist', async () => {
