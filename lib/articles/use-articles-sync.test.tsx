@@ -1,6 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { buildPremiumEntitlement } from '@/lib/billing/testing/billing-fixtures';
+import { FAKE_API_URL } from '@/lib/testing/fake-server';
 import { renderApp } from '@/lib/testing/render-app';
 import { buildUser } from '@/lib/testing/session';
 
@@ -29,6 +31,16 @@ it('prefetches the latest 20 readable bodies, past locked articles', async () =>
   await renderApp(<ArticlesSync />, { server });
 
   await expectBodyRequests(server, freeArticles.slice(0, 20));
+});
+
+it("prefetches a cover's thumbnail to the disk", async () => {
+  const prefetchSpy = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  const server = new FakeArticleServer([buildArticle({ coverThumbnailUrl: '/covers/1/feed.jpg' })]);
+
+  await renderApp(<ArticlesSync />, { server });
+
+  await expectBodyRequests(server, server.articles);
+  expect(prefetchSpy).toHaveBeenCalledWith(`${FAKE_API_URL}/covers/1/feed.jpg`, 'disk');
 });
 
 it('prefetches premium bodies for a member', async () => {

@@ -1,4 +1,5 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { useSession } from '@/lib/account/use-session';
@@ -14,18 +15,19 @@ import { useBookmarksQuery } from './bookmark-queries';
 const PREFETCHED_BODY_COUNT = 20;
 const MAX_SCANNED_ARTICLE_COUNT = 100;
 
-/** Downloads, one at a time, each body that the cache lacks or holds in an older version. */
-async function prefetchBodies(
+/** Downloads the body and thumbnail of each article that is not cached in its current version. */
+async function prefetchArticles(
   queryClient: QueryClient,
   api: ApiClient,
   articles: ArticlePreview[],
   signal: AbortSignal,
 ): Promise<void> {
-  for (const { id, version } of articles) {
+  for (const { id, version, coverThumbnailUrl } of articles) {
     if (signal.aborted) return;
     const options = getArticleQueryOptions(api, id);
     const cached = queryClient.getQueryData(options.queryKey);
     if (!cached || cached.isLocked || cached.version < version) {
+      if (coverThumbnailUrl) void Image.prefetch(api.resolveUrl(coverThumbnailUrl), 'disk');
       await queryClient.prefetchQuery({ ...options, staleTime: 0 });
     }
   }
@@ -62,7 +64,7 @@ export function useArticlesSync(): void {
       ...selectReadable(bookmarks),
     ];
     const controller = new AbortController();
-    void prefetchBodies(queryClient, api, articles, controller.signal);
+    void prefetchArticles(queryClient, api, articles, controller.signal);
     return () => controller.abort();
   }, [api, queryClient, isOnline, userId, hasPremiumAccess, feed, latestPremarket, bookmarks]);
 }
