@@ -3,6 +3,9 @@ import { RefreshControl } from 'react-native';
 
 import type { ArticleDetail } from '@/lib/articles/article';
 import { buildArticle, buildArticles, FakeArticleServer } from '@/lib/articles/testing/articles';
+import * as textModule from '@/lib/components/Text';
+import { buildQuote } from '@/lib/markets/testing/market-data';
+import { useQuotesSync } from '@/lib/markets/use-quotes-sync';
 import { createErrorReply } from '@/lib/testing/fake-server';
 import { renderApp } from '@/lib/testing/render-app';
 
@@ -24,6 +27,11 @@ async function announceArticle(server: FakeArticleServer, article: ArticleDetail
   await act(async () =>
     server.sendUpdate({ type: 'articles', articleId: article.id, category: article.category }),
   );
+}
+
+function SyncedHome() {
+  useQuotesSync();
+  return <HomeScreen />;
 }
 
 it('opens the article of a row', async () => {
@@ -117,4 +125,34 @@ it('shows an article of an unknown category and kind', async () => {
 
   expect(screen.getByText('Noticias')).toBeOnTheScreen();
   expect(screen.getByTestId('category-illustration', { includeHiddenElements: true })).toBeTruthy();
+});
+
+it('paints from the stored cache while the feed request is pending', async () => {
+  await renderHome();
+  screen.unmount();
+  const server = new FakeArticleServer().on('get', '/articles', () => new Promise(() => {}));
+
+  await renderApp(<HomeScreen />, { server });
+
+  expect(screen.getByText(lead.title)).toBeOnTheScreen();
+});
+
+it('re-renders the ticker and no article for a quote tick', async () => {
+  const textSpy = jest.spyOn(textModule, 'Text');
+  const server = new FakeArticleServer([lead, row]);
+  server.on('get', '/markets/quotes', () => ({ items: [buildQuote()] }));
+  await renderApp(<SyncedHome />, { server });
+  await screen.findByText(row.title);
+  await screen.findByText('2,684.30');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  textSpy.mockClear();
+
+  const quote = { symbol: 'XAUUSD', price: '2690.5', changePct: '1', asOf: new Date().toJSON() };
+  await act(async () => server.sendUpdate({ type: 'quotes', quotes: [quote] }));
+
+  await screen.findByText('2,690.50');
+  const renderedTexts = textSpy.mock.calls.map(([props]) => props.children);
+  expect(renderedTexts).toContain('2,690.50');
+  expect(renderedTexts).not.toContain(lead.title);
+  expect(renderedTexts).not.toContain(row.title);
 });
