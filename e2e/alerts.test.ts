@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
+import { fillArticleForm, publishArticle } from './support/article-form';
 import type { AppOptions } from './support/garita';
 import { getPushState, insertCpiEvent, presetPushState } from './support/push';
 import { setUpGarita } from './support/set-up-garita';
@@ -97,6 +98,20 @@ test('a tap that launches the app opens the Calendar at the actual', async () =>
 
   await waitForFocusedRow(page, /^IPC mensual.*Actual 0\.2%/);
 });
+
+for (const kind of ['Pre-Market', 'Cierre']) {
+  test(`a published ${kind} pushes to a reader who opted in, and the tap opens it`, async () => {
+    const page = await openAppWithPermission({ login: 'premium' });
+    await waitForRegistration(page);
+    const editorPage = await fillArticleForm(garita, `Informe de ${kind}`, { kind });
+    await editorPage.keyboard.type('El dólar sigue firme.');
+
+    await publishArticle(editorPage);
+
+    await getBanner(page, `${kind}: Informe de ${kind}`).click();
+    await page.frameLocator('iframe').first().getByText('sigue firme').waitFor();
+  });
+}
 
 test('acceptance 9: the bell on an event in 20 minutes fires 15 minutes before it', async () => {
   const eventId = await insertCpiEvent(garita, 20);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { fillArticleForm, publishArticle } from './support/article-form';
 import { setOffline, setServerUnreachable } from './support/network';
 import { setUpGarita } from './support/set-up-garita';
 import { waitUntil } from './support/wait-until';
@@ -25,21 +26,6 @@ function waitUntilStored(page, text) {
   return waitUntil(`the app has stored "${text}"`, () =>
     page.evaluate((part) => Object.values(localStorage).some((row) => row.includes(part)), text),
   );
-}
-
-async function fillArticleForm(title, { kind = 'Noticia' } = {}) {
-  const editor = await garita.openConsole('/console/articles');
-  await editor.getByRole('link', { name: 'Nuevo artículo' }).click();
-  await editor.getByLabel('Título', { exact: true }).fill(title);
-  await editor.getByLabel('Resumen').fill('El resumen que escribió la redacción.');
-  await editor.locator('#kind').selectOption({ label: kind });
-  await editor.locator('trix-editor').click();
-  return editor;
-}
-
-async function publishArticle(editor) {
-  await pressButton(editor, 'Publicar ahora');
-  await editor.getByText('Artículo publicado.').waitFor();
 }
 
 test('acceptance 2: a free user sees the teaser and the lock, which opens the Paywall', async () => {
@@ -138,7 +124,7 @@ test('an editor publishes with a cover, and a reader reads it online and offline
   const title = 'La plata acompaña al oro';
   const page = await garita.openApp();
   await page.getByText(LEAD_TITLE).waitFor();
-  const editor = await fillArticleForm(title);
+  const editor = await fillArticleForm(garita, title);
   await editor.keyboard.type('Un párrafo escrito en la consola.');
   await editor.getByLabel('Portada').setInputFiles('assets/icon.png');
 
@@ -155,7 +141,7 @@ test('an editor publishes with a cover, and a reader reads it online and offline
 });
 
 test('a heading typed in the console becomes a section of the briefing', async () => {
-  const editor = await fillArticleForm('Cierre de prueba', { kind: 'Cierre' });
+  const editor = await fillArticleForm(garita, 'Cierre de prueba', { kind: 'Cierre' });
   await editor.getByTitle('Subtítulo').click();
   await editor.keyboard.type('Claves\nEl dólar cerró firme.\n\nUn segundo párrafo.');
   await publishArticle(editor);
@@ -184,7 +170,7 @@ test('saving an article again in the console keeps its body', async () => {
 
 test('the worker publishes a scheduled article', async () => {
   const title = 'Informe programado';
-  const editor = await fillArticleForm(title);
+  const editor = await fillArticleForm(garita, title);
   await editor.keyboard.type('Texto bajo embargo.');
   await editor.getByLabel('Programar para').fill('2099-03-02T08:00');
   await pressButton(editor, 'Programar');

@@ -1,6 +1,7 @@
 """Demonstration data, relative to today. Seeding again refreshes it and keeps what users made."""
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.alerts import seed_alerts
 from dev.seed.articles import seed_articles
 from dev.seed.billing import seed_billing
 from dev.seed.calendar import seed_calendar
@@ -13,6 +14,7 @@ from garita.core.settings import Settings
 SEEDS = (
     seed_accounts,
     seed_billing,
+    seed_alerts,
     seed_calendar,
     seed_markets,
     seed_snapshots,
