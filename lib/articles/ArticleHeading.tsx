@@ -20,7 +20,7 @@ export function ArticleHeading({ article }: { article: ArticlePreview }) {
         {title}
       </Text>
       <Text variant="caption" color="textTertiary">
-        {t`${authorRole} · ${date} · ${readingMinutes} min`}
+        {t`${authorRole} · ${date} · ${readingMinutes}\u00A0min`}
       </Text>
     </View>
   );

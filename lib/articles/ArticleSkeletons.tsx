@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
-import { THUMBNAIL_SIZE } from './ArticleCover';
-
-const COVER_HEIGHT = 170;
+import { THUMBNAIL_SIZE, WIDE_COVER_ASPECT_RATIO } from './ArticleCover';
 
 function RowSkeletons({ rowCount }: { rowCount: number }) {
   return Array.from({ length: rowCount }, (_, index) => (
@@ -52,7 +50,7 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
 export function FeedSkeleton() {
   return (
     <SkeletonGroup style={styles.gutter}>
-      <Skeleton height={COVER_HEIGHT} radius={radii.card} />
+      <Skeleton radius={radii.card} style={styles.cover} />
       <HeadlineSkeleton />
       <RowSkeletons rowCount={2} />
     </SkeletonGroup>
@@ -73,7 +71,7 @@ export function ArticleSkeleton() {
   return (
     <SkeletonGroup>
       <HeadlineSkeleton />
-      <Skeleton height={COVER_HEIGHT} radius={radii.card} />
+      <Skeleton radius={radii.card} style={styles.cover} />
       <ParagraphSkeleton />
     </SkeletonGroup>
   );
@@ -89,6 +87,7 @@ export function BodySkeleton() {
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: GUTTER },
+  cover: { height: 'auto', aspectRatio: WIDE_COVER_ASPECT_RATIO },
   analysis: { paddingTop: spacing.xxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingTop: spacing.lg },
   rowTexts: { flex: 1, gap: 10 },
