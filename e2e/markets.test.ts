@@ -99,6 +99,18 @@ test("a release marker opens its event, which shows gold's six reactions", async
     .waitFor();
 });
 
+test('a marked release opens from its screen reader link', async () => {
+  const event = await findInflationEvent(garita);
+  const page = await garita.openApp({
+    path: '/chart',
+    beforeLoad: (page) => stubReleases(page, [{ eventId: event.id, title: event.title }]),
+  });
+
+  await getChartFrame(page).getByRole('link', { name: event.title }).press('Enter');
+
+  await page.waitForURL(`**/events/${event.id}`);
+});
+
 test('simultaneous releases are listed, with markup in a title kept as text', async () => {
   const event = await findInflationEvent(garita);
   const title = '<img src=x onerror="throw 1">';

@@ -57,6 +57,8 @@
       {% endfor %}
     </nav>
 
+    <nav id="release-links" class="full-only" aria-label="Últimos datos marcados en el gráfico" hidden></nav>
+
     <footer>
       TradingView Lightweight Charts™
       <span>Copyright (c) 2025 TradingView, Inc.</span>

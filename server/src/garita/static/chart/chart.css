@@ -161,6 +161,15 @@ button:active {
   font-weight: 500;
 }
 
+/* For screen readers only. */
+#release-links {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
 #timeframes {
   display: flex;
   padding: 8px clamp(6px, 50vw - 180px, 16px) 4px;

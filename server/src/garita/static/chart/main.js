@@ -3,7 +3,7 @@ import { CandleFeed } from './candle-feed.js';
 import { ChartView } from './chart-view.js';
 import { subscribeToUpdates } from './market-api.js';
 import { fontFamily, formatPrice, initialTimeframe, symbol } from './page-options.js';
-import { selectReleases } from './release-menu.js';
+import { drawReleaseLinks, selectReleases } from './release-menu.js';
 
 const plot = document.getElementById('plot');
 const container = document.getElementById('chart');
@@ -35,6 +35,7 @@ async function drawAfter(load) {
   }
   if (feed !== loadingFeed) return;
   view.drawFeed(feed);
+  drawReleaseLinks(feed.releases);
   drawLegend();
   plot.dataset.state = feed.candles.length > 0 ? 'ready' : 'empty';
 }
@@ -44,6 +45,7 @@ function showTimeframe(timeframe) {
   plot.dataset.state = 'loading';
   view.reset(timeframe);
   selectReleases([]);
+  drawReleaseLinks([]);
   drawLegend();
   for (const button of timeframeButtons) {
     button.setAttribute('aria-pressed', String(button.value === timeframe));

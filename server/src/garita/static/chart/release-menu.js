@@ -1,7 +1,10 @@
 import { postToApp } from './app-bridge.js';
 import { hourCycle } from './page-options.js';
 
+const MAX_LINK_COUNT = 10;
+
 const menu = document.getElementById('release-menu');
+const links = document.getElementById('release-links');
 const timeFormat = new Intl.DateTimeFormat('es-PR', {
   day: 'numeric',
   month: 'short',
@@ -29,4 +32,14 @@ export function selectReleases(releases) {
   menu.replaceChildren(...releases.map(createMenuItem));
   menu.hidden = releases.length === 0;
   if (releases.length === 1) openRelease(releases[0]);
+}
+
+/** Lists the newest releases for screen readers, which cannot reach the markers on the canvas. */
+export function drawReleaseLinks(releases) {
+  const items = releases.slice(-MAX_LINK_COUNT).reverse().map(createMenuItem);
+  for (const item of items) item.setAttribute('role', 'link');
+  links.hidden = items.length === 0;
+  // Replacing an unchanged list would reset the screen reader's focus at each new candle.
+  const text = items.map((item) => item.textContent).join('');
+  if (text !== links.textContent) links.replaceChildren(...items);
 }
