@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { NativePurchase, StoreBillingModule } from '@/modules/store-billing';
 
 import { createStoreBilling } from './store-billing';
@@ -57,6 +59,19 @@ describe('purchase', () => {
 
     expect(purchaseProduct).toHaveBeenCalledWith('garita.premium.monthly', ACCOUNT_ID);
   });
+
+  it.each(['monthly', 'yearly'] as const)(
+    'buys the product that the server maps to the %s plan',
+    async (planId) => {
+      const serverProducts = readFileSync('server/src/garita/billing/products.py', 'utf8');
+      const purchaseProduct = jest.fn().mockResolvedValue({ status: 'cancelled' });
+
+      await createBilling({ purchaseProduct }).purchase(planId, ACCOUNT_ID);
+
+      const [productId] = purchaseProduct.mock.lastCall;
+      expect(serverProducts).toContain(`"${productId}": Plan.${planId.toUpperCase()}`);
+    },
+  );
 
   it('returns the receipt without finishing the purchase', async () => {
     const finishPurchase = jest.fn();
