@@ -146,6 +146,20 @@ test("a question from an event reaches the model with the event's figures", asyn
   await page.getByText(`resultado ${event.actual}`).waitFor();
 });
 
+test('an attachment does not push the composer out of the space above a keyboard', async () => {
+  const heightAboveKeyboard = 200;
+  const event = await findReleasedEvent(garita);
+  const page = await garita.openApp({ path: `/assistant?eventId=${event.id}`, login: 'new' });
+  await page.getByRole('link', { name: event.title }).waitFor();
+
+  await page.setViewportSize({ width: 320, height: heightAboveKeyboard });
+
+  await waitUntil('the send button is inside the viewport', async () => {
+    const box = await getSendButton(page).boundingBox();
+    return box !== null && box.y + box.height <= heightAboveKeyboard;
+  });
+});
+
 test('a reported answer reaches the console', async () => {
   const page = await garita.openApp({ path: '/assistant', login: 'new' });
   await submitFirstQuestion(page, '¿Qué es el <b>staking</b>?');

@@ -96,6 +96,14 @@ describe('the composer', () => {
     });
   });
 
+  it.each(['', 'Hola'])('sets no line count, which Android would keep, for "%s"', async (text) => {
+    await renderAssistant(server);
+
+    fireEvent.changeText(await screen.findByLabelText('Tu pregunta'), text);
+
+    expect(screen.getByLabelText('Tu pregunta')).not.toHaveProp('numberOfLines');
+  });
+
   it('is disabled offline', async () => {
     await renderAssistant(server);
 

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '@/lib/api/api-error';
 import { useIsOnline } from '@/lib/api/use-is-online';
@@ -141,14 +142,16 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
     <>
       <StackHeader title={t`Asistente`} actions={actions} />
       <OfflineBanner updatedAt={dataUpdatedAt} />
-      {chat.articleId && <ArticleAttachment id={chat.articleId} />}
-      {chat.eventId && <EventAttachment id={chat.eventId} />}
     </>
   );
 
   return (
     <Screen header={header} footer={renderFooter()}>
-      {renderContent()}
+      <View style={styles.content}>
+        {chat.articleId && <ArticleAttachment id={chat.articleId} />}
+        {chat.eventId && <EventAttachment id={chat.eventId} />}
+        {renderContent()}
+      </View>
       <GlossaryTermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />
       <ReportSheet answerId={answerIdToReport} onClose={() => setAnswerIdToReport(null)} />
       <AiConsentSheet
@@ -159,3 +162,8 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a short screen the attachment is clipped, so that the composer stays above the keyboard.
+  content: { flex: 1, overflow: 'hidden' },
+});

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { fieldLimits } from '@/lib/api/limits';
 import { useIsOnline } from '@/lib/api/use-is-online';
@@ -11,6 +11,7 @@ import { DISABLED_OPACITY, spacing, textStyles } from '@/lib/theme/tokens';
 
 const { maxLength } = fieldLimits.QuestionRequest.text;
 const CONTROL_HEIGHT = 48;
+const MAX_FONT_SCALE = 2;
 
 interface ComposerProps {
   draft: string;
@@ -25,6 +26,10 @@ export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
+  // Not numberOfLines: once that prop is removed, Android resets the input to one visible line.
+  const emptyHeight =
+    CONTROL_HEIGHT + textStyles.body.lineHeight * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
 
   const question = draft.trim();
   // The server counts code points. The input has no maxLength, which would cut pasted text.
@@ -54,18 +59,22 @@ export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend
       <View style={styles.inputRow}>
         <TextInput
           multiline
-          numberOfLines={draft === '' ? 1 : undefined}
           aria-label={t`Tu pregunta`}
           aria-disabled={!isOnline}
           placeholder={t`Escribe tu pregunta`}
           value={draft}
           editable={isOnline}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.primary}
           onChangeText={onChangeDraft}
-          style={[styles.input, isTooLong && styles.invalid, !isOnline && styles.disabled]}
+          style={[
+            styles.input,
+            draft === '' && { height: emptyHeight },
+            isTooLong && styles.invalid,
+            !isOnline && styles.disabled,
+          ]}
         />
         <IconButton
           icon="arrow-up"

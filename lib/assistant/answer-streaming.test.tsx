@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Schemas } from '@/lib/api/api-types';
 import { STALL_TIMEOUT_MS } from '@/lib/api/event-stream';
@@ -125,6 +126,18 @@ describe('a failed answer', () => {
     await act(interruptStream);
 
     expect(await screen.findByRole('button', { name: 'Reintentar' })).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader', async () => {
+    await startAnswer();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await act(async () => server.answerStream?.fail());
+
+    await screen.findByRole('button', { name: 'Reintentar' });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'La respuesta se interrumpió.',
+    );
   });
 
   it("shows the error event's message", async () => {

@@ -47,7 +47,9 @@ export function useChat(params: ChatParams) {
     const body = { ...target, text: question, clientMessageId: id };
     const answer = await requestAnswer(api, { body, streamedText, onStart: setConversationId });
     setAnswer(answer);
-    if (answer.status === 'done') AccessibilityInfo.announceForAccessibility(t`Respuesta lista`);
+    AccessibilityInfo.announceForAccessibility(
+      answer.status === 'done' ? t`Respuesta lista` : t`La respuesta se interrumpió.`,
+    );
     await invalidateAssistantQueries(queryClient);
   }
 
