@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/lib/components/Icon';
 import { PressableScale } from '@/lib/components/PressableScale';
 import { Text } from '@/lib/components/Text';
+import { useHasLargeText } from '@/lib/components/use-has-large-text';
 import type { BillingPlan, PlanId } from '@/lib/services/billing/billing-service';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
@@ -22,6 +23,7 @@ interface PlanPickerProps {
 export function PlanPicker({ plans, selectedPlanId, disabled, onSelect }: PlanPickerProps) {
   const { t } = useLingui();
   const styles = useStyles();
+  const isPriceInline = !useHasLargeText();
   const savingsPercent = calculateYearlySavingsPercent(plans);
 
   return (
@@ -45,19 +47,19 @@ export function PlanPicker({ plans, selectedPlanId, disabled, onSelect }: PlanPi
               name={isSelected ? 'check-circle' : 'circle'}
               color={isSelected ? 'positive' : 'outline'}
             />
-            <View style={styles.names}>
-              <Text variant="rowTitle">{isYearly ? t`Anual` : t`Mensual`}</Text>
-              <Text variant="caption" color={hasSavings ? 'positive' : 'textTertiary'}>
-                {hasSavings ? t`Ahorras ${savingsPercent}%` : t`Cancela cuando quieras`}
-              </Text>
-            </View>
-            <View style={styles.price}>
-              <Text variant="sectionTitle" align="right">
-                {displayPrice}
-              </Text>
-              <Text variant="footnote" color="textTertiary" align="right">
-                {isYearly ? t`al año` : t`al mes`}
-              </Text>
+            <View style={[styles.details, isPriceInline && styles.inlineDetails]}>
+              <View style={isPriceInline && styles.inlineNames}>
+                <Text variant="rowTitle">{isYearly ? t`Anual` : t`Mensual`}</Text>
+                <Text variant="caption" color={hasSavings ? 'positive' : 'textTertiary'}>
+                  {hasSavings ? t`Ahorras ${savingsPercent}%` : t`Cancela cuando quieras`}
+                </Text>
+              </View>
+              <View style={isPriceInline && styles.inlinePrice}>
+                <Text variant="sectionTitle">{displayPrice}</Text>
+                <Text variant="footnote" color="textTertiary">
+                  {isYearly ? t`al año` : t`al mes`}
+                </Text>
+              </View>
             </View>
           </PressableScale>
         );
@@ -86,6 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
   },
   selectedOutline: { borderWidth: 2, borderColor: colors.positive },
-  names: { flex: 1 },
-  price: { maxWidth: '55%' },
+  details: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
+  inlineDetails: { flexDirection: 'row', alignItems: 'center' },
+  inlineNames: { flex: 1 },
+  inlinePrice: { maxWidth: '60%', alignItems: 'flex-end' },
 }));

@@ -60,7 +60,9 @@ function SummaryRow({ label, value }: { label: string; value: string }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
-      <Text color="textTertiary">{label}</Text>
+      <Text color="textTertiary" style={styles.label}>
+        {label}
+      </Text>
       <Text variant="bodyStrong" align="right" style={styles.value}>
         {value}
       </Text>
@@ -86,5 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  label: { maxWidth: '55%' },
   value: { flex: 1 },
 }));

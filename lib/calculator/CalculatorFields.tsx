@@ -6,6 +6,7 @@ import { ChipRow } from '@/lib/components/ChipRow';
 import { SegmentedTabs } from '@/lib/components/SegmentedTabs';
 import { Text } from '@/lib/components/Text';
 import { TextField, type TextFieldProps } from '@/lib/components/TextField';
+import { useHasLargeText } from '@/lib/components/use-has-large-text';
 import { formatNumber } from '@/lib/format/numbers';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -15,12 +16,15 @@ import type { Calculator } from './use-calculator';
 
 const RISK_PRESETS = ['0.5', '1', '2'];
 const MAX_TEXT_LENGTH = 20;
+const BALANCE_FLEX = 1.4;
 
 export function CalculatorFields({ calculator }: { calculator: Calculator }) {
   const { t } = useLingui();
   const { form, updateForm, fields } = calculator;
+  const hasLargeText = useHasLargeText();
+  const groupStyle = hasLargeText ? styles.fields : styles.row;
 
-  function bindField(name: TextFieldName): Omit<TextFieldProps, 'label'> {
+  function bindField(name: TextFieldName, flex = 1): Omit<TextFieldProps, 'label'> {
     return {
       value: form[name],
       onChangeText: (text) => updateForm({ [name]: text }),
@@ -29,7 +33,7 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
       returnKeyType: 'done',
       maxLength: MAX_TEXT_LENGTH,
       selectTextOnFocus: true,
-      style: styles.field,
+      style: hasLargeText ? undefined : { flex },
     };
   }
 
@@ -41,8 +45,8 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
         pricesBySymbol={calculator.pricesBySymbol}
         onChange={(instrument) => updateForm({ instrument, entryPrice: '', stopPrice: '' })}
       />
-      <View style={styles.row}>
-        <TextField label={t`Balance`} suffix="USD" {...bindField('balance')} />
+      <View style={groupStyle}>
+        <TextField label={t`Balance`} suffix="USD" {...bindField('balance', BALANCE_FLEX)} />
         <TextField label={t`Riesgo`} suffix="%" {...bindField('riskPct')} />
       </View>
       <View>
@@ -68,12 +72,12 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
         />
       </View>
       {form.stopMode === 'pips' ? (
-        <View style={styles.row}>
+        <View style={groupStyle}>
           <TextField label={t`Stop`} suffix={t`pips`} {...bindField('stopPips')} />
         </View>
       ) : (
         <>
-          <View style={styles.row}>
+          <View style={groupStyle}>
             <TextField label={t`Entrada`} {...bindField('entryPrice')} />
             <TextField label={t`Stop`} {...bindField('stopPrice')} />
           </View>
@@ -93,5 +97,4 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
 });

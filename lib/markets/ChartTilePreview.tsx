@@ -1,3 +1,4 @@
+import { Icon } from '@/lib/components/Icon';
 import { TileFigure } from '@/lib/components/TileFigure';
 import { formatTimeAgo } from '@/lib/format/relative-time';
 import { useCurrentTime } from '@/lib/format/use-current-time';
@@ -13,7 +14,8 @@ export function ChartTilePreview() {
   const now = useCurrentTime();
   const { data: quote } = useQuoteQuery(GOLD_SYMBOL);
   if (!quote) {
-    return <TileFigure picture={null} caption={GOLD_SYMBOL} />;
+    const picture = <Icon name="activity" size={28} color="textTertiary" />;
+    return <TileFigure picture={picture} caption={GOLD_SYMBOL} />;
   }
 
   const isStale = isQuoteStale(quote, now);

@@ -10,6 +10,7 @@ import { PressableScale } from '@/lib/components/PressableScale';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { Sparkline } from '@/lib/components/Sparkline';
 import { Text } from '@/lib/components/Text';
+import { useHasLargeText } from '@/lib/components/use-has-large-text';
 import { formatShortDate } from '@/lib/format/dates';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';
@@ -77,6 +78,7 @@ export function GoldReactions({ eventId }: { eventId: string }) {
 function ReactionRow({ reaction }: { reaction: GoldReaction }) {
   const { t } = useLingui();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { eventId, datetimeUtc, actual, consensus, surprise, changePct, sparkline } = reaction;
   const title = [formatShortDate(datetimeUtc), actual].filter(Boolean).join(' · ');
   const surpriseLabel =
@@ -100,7 +102,14 @@ function ReactionRow({ reaction }: { reaction: GoldReaction }) {
         <Text variant="caption" color="textTertiary">{t`Sin precios`}</Text>
       ) : (
         <>
-          <Sparkline values={sparkline} width={56} height={24} color={getChangeColor(changePct)} />
+          {!hasLargeText && (
+            <Sparkline
+              values={sparkline}
+              width={56}
+              height={24}
+              color={getChangeColor(changePct)}
+            />
+          )}
           <View style={styles.change}>
             <ChangeLabel changePct={changePct} />
           </View>

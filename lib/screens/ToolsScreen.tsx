@@ -12,6 +12,7 @@ import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { PressableScale } from '@/lib/components/PressableScale';
 import { ScrollScreen } from '@/lib/components/ScrollScreen';
 import { Text } from '@/lib/components/Text';
+import { useHasLargeText } from '@/lib/components/use-has-large-text';
 import { ChartTilePreview } from '@/lib/markets/ChartTilePreview';
 import { FedTilePreview } from '@/lib/markets/fed/FedTilePreview';
 import { SentimentTilePreview } from '@/lib/markets/sentiment/SentimentTilePreview';
@@ -78,8 +79,9 @@ export function ToolsScreen() {
 
 function ToolTile({ title, href, children }: PropsWithChildren<{ title: string; href: Href }>) {
   const styles = useStyles();
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
-    <PressableScale onPress={() => router.navigate(href)} style={styles.tile}>
+    <PressableScale onPress={() => router.navigate(href)} style={[styles.tile, { flexBasis }]}>
       <Text variant="captionStrong" style={styles.tileTitle}>
         {title}
       </Text>
@@ -91,7 +93,6 @@ function ToolTile({ title, href, children }: PropsWithChildren<{ title: string; 
 const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     padding: spacing.lg,
     borderRadius: radii.card,

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeroNumber } from '@/lib/components/HeroNumber';
 import { RuledSection } from '@/lib/components/RuledSection';
@@ -13,8 +13,11 @@ import { NextMeetingCard } from './NextMeetingCard';
 import { OutcomeBar } from './OutcomeBar';
 import { formatTargetRange, listOutcomes } from './outcomes';
 
+const MIN_LARGE_RANGE_WIDTH = 375;
+
 export function FedScreen() {
   const { t } = useLingui();
+  const rangeSize = useWindowDimensions().width < MIN_LARGE_RANGE_WIDTH ? 'medium' : 'large';
   return (
     <SnapshotScreen
       title={t`Monitor de la Fed`}
@@ -29,7 +32,7 @@ export function FedScreen() {
               <Text variant="overline" color="textTertiary">
                 {t`Rango objetivo`}
               </Text>
-              <HeroNumber value={formatTargetRange(snapshot)} unit="%" />
+              <HeroNumber value={formatTargetRange(snapshot)} unit="%" size={rangeSize} />
             </View>
             <NextMeetingCard meetingDate={snapshot.nextMeeting} now={now} />
           </View>

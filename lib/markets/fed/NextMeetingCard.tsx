@@ -18,19 +18,21 @@ export function NextMeetingCard({ meetingDate, now }: { meetingDate: string; now
   return (
     <View accessible style={styles.card}>
       <Icon name="calendar" />
-      <View style={styles.texts}>
-        <Text variant="footnote" color="textTertiary">
-          {hasPassed ? t`Esta reunión ya pasó; falta la lectura nueva` : t`Próxima reunión`}
-        </Text>
-        <Text variant="bodyStrong">{capitalize(formatWeekdayDate(meetingDate))}</Text>
+      <View style={styles.details}>
+        <View style={styles.date}>
+          <Text variant="footnote" color="textTertiary">
+            {hasPassed ? t`Esta reunión ya pasó; falta la lectura nueva` : t`Próxima reunión`}
+          </Text>
+          <Text variant="bodyStrong">{capitalize(formatWeekdayDate(meetingDate))}</Text>
+        </View>
+        {!hasPassed && (
+          <Text variant="captionStrong" color="positive">
+            {dayCount > 1
+              ? plural(dayCount, { one: 'en # día', other: 'en # días' })
+              : formatRelativeDay(meetingDate, now)}
+          </Text>
+        )}
       </View>
-      {!hasPassed && (
-        <Text variant="captionStrong" color="positive">
-          {dayCount > 1
-            ? plural(dayCount, { one: 'en # día', other: 'en # días' })
-            : formatRelativeDay(meetingDate, now)}
-        </Text>
-      )}
     </View>
   );
 }
@@ -45,5 +47,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderCurve: 'continuous',
     backgroundColor: colors.surfaceVariant,
   },
-  texts: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  date: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -41,8 +41,8 @@ export function OutcomeBar({ outcome, isLikeliest }: { outcome: Outcome; isLikel
 
 const useStyles = createThemedStyles((colors) => ({
   outcome: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  range: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  range: { flexGrow: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.surfaceVariant },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.outline },
   likeliest: { backgroundColor: colors.primary },

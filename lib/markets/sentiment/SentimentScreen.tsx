@@ -87,8 +87,13 @@ function CurrentReading({ value, label, width }: CurrentReadingProps) {
         </View>
       </View>
       <View style={styles.row}>
-        <Text variant="footnote" color="textTertiary">{t`Miedo extremo`}</Text>
-        <Text variant="footnote" color="textTertiary">{t`Codicia extrema`}</Text>
+        <Text variant="footnote" color="textTertiary" style={styles.label}>{t`Miedo extremo`}</Text>
+        <Text
+          variant="footnote"
+          color="textTertiary"
+          align="right"
+          style={styles.label}
+        >{t`Codicia extrema`}</Text>
       </View>
     </View>
   );
@@ -105,7 +110,7 @@ function PreviousReading({ period, value, label }: PreviousReadingProps) {
   return (
     <>
       <View accessible style={[styles.row, styles.previousReading]}>
-        <View>
+        <View style={styles.label}>
           <Text variant="caption" color="textTertiary">
             {period}
           </Text>
@@ -156,5 +161,6 @@ const styles = StyleSheet.create({
   gauge: { alignSelf: 'center', gap: spacing.sm, marginTop: spacing.md },
   gaugeText: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  label: { flex: 1 },
   previousReading: { paddingVertical: spacing.md },
 });

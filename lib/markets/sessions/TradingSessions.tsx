@@ -66,5 +66,10 @@ export function TradingSessions() {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginVertical: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });
