@@ -55,6 +55,21 @@ describe('asking', () => {
     expect(server.listQuestionBodies()).toMatchObject([{ [name]: 'attached-id' }]);
   });
 
+  it('returns a question to the composer when another device deleted the conversation', async () => {
+    server.conversations = [buildConversation('saved', 'Primera')];
+    await renderAssistant(server, { initialUrl: '/assistant?conversationId=saved' });
+    await screen.findByText('Respuesta guardada.');
+    server.conversations = [];
+    server.onStream('/assistant/messages', () => {
+      throw createErrorReply(404, 'conversation_not_found');
+    });
+
+    await sendQuestion('Segunda');
+
+    await screen.findByText('¿Qué quieres entender?');
+    expect(screen.getByLabelText('Tu pregunta')).toHaveDisplayValue('Segunda');
+  });
+
   it('drops the messages and the attachment for a new conversation', async () => {
     await renderAssistant(server, { initialUrl: '/assistant?articleId=attached-id' });
     await sendQuestion('Primera');

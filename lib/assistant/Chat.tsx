@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '@/lib/api/api-error';
@@ -11,6 +11,7 @@ import { Notice } from '@/lib/components/Notice';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { QueryState } from '@/lib/components/QueryState';
 import { Screen } from '@/lib/components/Screen';
+import { useSnackbar } from '@/lib/components/Snackbar';
 import { StackHeader } from '@/lib/components/StackHeader';
 import { GlossaryTermSheet } from '@/lib/glossary/GlossaryTermSheet';
 
@@ -31,14 +32,15 @@ interface ChatProps {
   userId: string;
   params: ChatParams;
   draft: string;
-  onChangeDraft: (draft: string) => void;
+  onChangeDraft: Dispatch<SetStateAction<string>>;
   onNewConversation: () => void;
 }
 
 export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }: ChatProps) {
   const { t } = useLingui();
   const isOnline = useIsOnline();
-  const chat = useChat(params);
+  const showSnackbar = useSnackbar();
+  const chat = useChat(params, restoreQuestion);
   const consent = useAiConsent(userId);
   const { data: quota, dataUpdatedAt } = useQuotaQuery();
   const [openTermId, setOpenTermId] = useState<string | null>(null);
@@ -58,6 +60,11 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
   // The notice scrolls with the content, so that it cannot push the composer under the keyboard.
   const limitNotice = isLimitReached && !chat.isAnswering ? <LimitNotice quota={quota} /> : null;
   const glossaryAction = { label: t`Abrir el glosario`, onPress: () => router.push('/glossary') };
+
+  function restoreQuestion(question: string) {
+    onChangeDraft((currentDraft) => `${question}\n${currentDraft}`.trim());
+    showSnackbar(t`Esa conversación se eliminó. Envía tu pregunta de nuevo.`);
+  }
 
   function sendDraft(question: string) {
     consent.requireConsent(() => {

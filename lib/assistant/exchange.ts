@@ -5,7 +5,12 @@ import { StreamedText } from './streamed-text';
 export type Answer =
   | { status: 'streaming'; streamedText: StreamedText }
   | { status: 'done'; id: string; text: string }
-  | { status: 'failed'; errorMessage?: string; requiresNewQuestion?: boolean };
+  | {
+      status: 'failed';
+      errorMessage?: string;
+      requiresNewQuestion?: boolean;
+      isConversationDeleted?: boolean;
+    };
 
 /** A question and its answer. The id is the question's. */
 export interface Exchange {

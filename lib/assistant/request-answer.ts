@@ -44,6 +44,7 @@ export async function requestAnswer(
       status: 'failed',
       errorMessage: getErrorMessage(error),
       requiresNewQuestion: hasErrorCode(error, 'retry_limit_reached'),
+      isConversationDeleted: hasErrorCode(error, 'conversation_not_found'),
     };
   }
   return finalAnswer ?? { status: 'failed' };

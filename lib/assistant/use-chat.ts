@@ -21,7 +21,10 @@ export type ChatParams = {
  * Combines a conversation's stored messages with the exchanges made on this screen. Leaving the
  * screen does not abort an answer, because a disconnect would cost the reader the question.
  */
-export function useChat(params: ChatParams) {
+export function useChat(
+  params: ChatParams,
+  onSendToDeletedConversation: (question: string) => void,
+) {
   const api = useApi();
   const queryClient = useQueryClient();
   const [conversationId, setConversationId] = useState(params.conversationId ?? null);
@@ -47,6 +50,9 @@ export function useChat(params: ChatParams) {
     const body = { ...target, text: question, clientMessageId: id };
     const answer = await requestAnswer(api, { body, streamedText, onStart: setConversationId });
     setAnswer(answer);
+    if (answer.status === 'failed' && answer.isConversationDeleted) {
+      onSendToDeletedConversation(question);
+    }
     AccessibilityInfo.announceForAccessibility(
       answer.status === 'done' ? t`Respuesta lista` : t`La respuesta se interrumpió.`,
     );
