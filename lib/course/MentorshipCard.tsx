@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/lib/components/Button';
 import { Notice } from '@/lib/components/Notice';
@@ -16,6 +16,8 @@ import { radii, spacing } from '@/lib/theme/tokens';
 import type { Mentorship } from './course-queries';
 
 const JOIN_WINDOW_MINUTES = 15;
+// Below this window width, divided by the font scale, the topic does not fit beside the button.
+const INLINE_BUTTON_MIN_WIDTH = 360;
 
 interface MentorshipCardProps {
   mentorship: Mentorship;
@@ -29,11 +31,34 @@ export function MentorshipCard({ mentorship, now, alwaysShowsLink }: MentorshipC
   const styles = useStyles();
   const { deviceCalendar } = useServices();
   const openExternalUrl = useOpenExternalUrl();
+  const { width, fontScale } = useWindowDimensions();
   const addition = useCalendarAddition(mentorship);
   const { topic, startsAt, durationMin, joinUrl } = mentorship;
   const isStarting = differenceInMinutes(toDate(startsAt), now) < JOIN_WINDOW_MINUTES;
   const startTime = formatTime(startsAt);
   const joinSession = () => void openExternalUrl(joinUrl);
+  const isStacked = alwaysShowsLink || width / fontScale < INLINE_BUTTON_MIN_WIDTH;
+
+  const mainButton = isStarting ? (
+    <Button
+      compact
+      variant="outlined"
+      style={isStacked && styles.stackedButton}
+      label={t`Entrar`}
+      accessibilityLabel={t`Entrar a ${topic}`}
+      onPress={joinSession}
+    />
+  ) : (
+    <Button
+      compact
+      variant="outlined"
+      style={isStacked && styles.stackedButton}
+      label={t`Agendar`}
+      accessibilityLabel={t`Agendar ${topic}`}
+      loading={addition.isPending}
+      onPress={addition.mutate}
+    />
+  );
   return (
     <View style={styles.card}>
       <View style={styles.row}>
@@ -49,34 +74,23 @@ export function MentorshipCard({ mentorship, now, alwaysShowsLink }: MentorshipC
             {t`${startTime} · ${durationMin} min`}
           </Text>
         </View>
-        {isStarting ? (
-          <Button
-            compact
-            variant="outlined"
-            label={t`Entrar`}
-            accessibilityLabel={t`Entrar a ${topic}`}
-            onPress={joinSession}
-          />
-        ) : (
-          <Button
-            compact
-            variant="outlined"
-            label={t`Agendar`}
-            accessibilityLabel={t`Agendar ${topic}`}
-            loading={addition.isPending}
-            onPress={addition.mutate}
-          />
-        )}
+        {!isStacked && mainButton}
       </View>
-      {alwaysShowsLink && !isStarting && (
-        <Button
-          compact
-          variant="neutral"
-          icon="external-link"
-          label={t`Abrir el enlace`}
-          accessibilityLabel={t`Abrir el enlace de ${topic}`}
-          onPress={joinSession}
-        />
+      {isStacked && (
+        <View style={styles.actions}>
+          {mainButton}
+          {alwaysShowsLink && !isStarting && (
+            <Button
+              compact
+              variant="neutral"
+              icon="external-link"
+              label={t`Abrir el enlace`}
+              accessibilityLabel={t`Abrir el enlace de ${topic}`}
+              onPress={joinSession}
+              style={styles.stackedButton}
+            />
+          )}
+        </View>
       )}
       {addition.data === 'denied' && (
         <Notice
@@ -112,7 +126,7 @@ function useCalendarAddition({ topic, startsAt, endsAt, joinUrl }: Mentorship) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    gap: spacing.xs,
+    gap: spacing.md,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
@@ -123,4 +137,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   date: { minWidth: 36, alignItems: 'center' },
   texts: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  stackedButton: { flexGrow: 1 },
 }));
