@@ -9,7 +9,7 @@ import { Button } from '@/lib/components/Button';
 import { CardsSkeleton } from '@/lib/components/CardsSkeleton';
 import { EmptyState } from '@/lib/components/EmptyState';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
-import { QueryState } from '@/lib/components/QueryState';
+import { QueryScreen } from '@/lib/components/QueryScreen';
 import { Screen } from '@/lib/components/Screen';
 import { StackHeader } from '@/lib/components/StackHeader';
 import { useRefreshControl } from '@/lib/components/use-refresh-control';
@@ -29,56 +29,58 @@ export function SupportScreen() {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
 
-  const screen = (
-    <Screen
-      header={
-        <>
-          <StackHeader title={t`Soporte`} />
-          <OfflineBanner updatedAt={query.dataUpdatedAt} />
-        </>
-      }
-      footer={
-        <Button
-          label={t`Escribir a soporte`}
-          disabled={!isOnline}
-          onPress={() => router.navigate('/support/new')}
-        />
-      }
-    >
-      <QueryState
-        query={query}
-        skeleton={
-          <View style={styles.content}>
-            <CardsSkeleton heights={[130, 130]} />
-          </View>
-        }
-        isEmpty={(tickets) => tickets.length === 0}
-        empty={
-          <EmptyState
-            illustration="mail"
-            title={t`No tienes solicitudes`}
-            message={t`Escríbenos tu duda. Te respondemos aquí y por correo.`}
-          />
-        }
-      >
-        {(tickets) => (
-          <FlashList
-            data={tickets}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <TicketCard ticket={item} />}
-            ItemSeparatorComponent={TicketSeparator}
-            // A new ticket goes on top and must come into view.
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadNextPage}
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          />
-        )}
-      </QueryState>
+  const footer = (
+    <Button
+      label={t`Escribir a soporte`}
+      disabled={!isOnline}
+      onPress={() => router.navigate('/support/new')}
+    />
+  );
+
+  // Only this branch is locked: a former member still reads the answers to their own tickets.
+  if (!query.data?.length) {
+    return (
+      <MembersOnly title={t`Soporte`}>
+        <QueryScreen
+          title={t`Soporte`}
+          query={query}
+          skeleton={<CardsSkeleton heights={[130, 130]} />}
+          footer={footer}
+        >
+          {() => (
+            <EmptyState
+              illustration="mail"
+              title={t`No tienes solicitudes`}
+              message={t`Escríbenos tu duda. Te respondemos aquí y por correo.`}
+            />
+          )}
+        </QueryScreen>
+      </MembersOnly>
+    );
+  }
+
+  const header = (
+    <>
+      <StackHeader title={t`Soporte`} />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <FlashList
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TicketCard ticket={item} />}
+        ItemSeparatorComponent={TicketSeparator}
+        // A new ticket goes on top and must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
-  // A former member still reads the answers to their own tickets.
-  return query.data?.length ? screen : <MembersOnly title={t`Soporte`}>{screen}</MembersOnly>;
 }
 
 function TicketSeparator() {
