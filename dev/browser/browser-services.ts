@@ -38,5 +38,7 @@ export function createBrowserServices(): PlatformServices {
     readFontAsDataUrl: readBrowserFont,
     createVideoSource: downloadVideo,
     openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+    // react-native-web has no Appearance.setColorScheme.
+    setNativeColorScheme: () => {},
   };
 }

@@ -65,6 +65,18 @@ describe('for a guest', () => {
 
     expect(await screen.findByRole('radio', { name: 'Oscura', checked: true })).toBeOnTheScreen();
   });
+
+  it("applies the appearance to the system's own views", async () => {
+    const { services } = await renderProfile();
+    await pressButton(/Apariencia/);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Oscura' }));
+
+    expect(jest.mocked(services.setNativeColorScheme).mock.calls).toEqual([
+      ['unspecified'],
+      ['dark'],
+    ]);
+  });
 });
 
 describe('display name', () => {

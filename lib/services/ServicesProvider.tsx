@@ -1,5 +1,6 @@
 import type { VideoSource } from 'expo-video';
 import { createContext, use, type PropsWithChildren } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { BillingService } from './billing/billing-service';
 import type { DeviceCalendar } from './device-calendar/device-calendar';
@@ -23,6 +24,8 @@ export interface Services {
   createVideoSource: (uri: string, headers: Record<string, string>) => Promise<VideoSource>;
   /** Hands an address to the system. Screens call it through `useOpenExternalUrl`. */
   openUrl: (url: string) => Promise<unknown>;
+  /** Sets the scheme of what the system draws in the app, such as scroll bars and share sheets. */
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
 }
 
 const ServicesContext = createContext<Services | null>(null);

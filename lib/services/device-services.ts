@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { createSystemCalendar } from './device-calendar/system-calendar';
 import type { Services } from './ServicesProvider';
@@ -19,5 +20,6 @@ export function createDeviceServices(): PlatformServices {
     readFontAsDataUrl: readDeviceFont,
     createVideoSource: async (uri, headers) => ({ uri, headers }),
     openUrl: openURL,
+    setNativeColorScheme: Appearance.setColorScheme,
   };
 }

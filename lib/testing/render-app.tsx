@@ -60,6 +60,7 @@ export async function renderApp(element: ReactElement, options: RenderAppOptions
     readFontAsDataUrl: async () => 'data:font/ttf;base64,',
     createVideoSource: async (uri, headers) => ({ uri, headers }),
     openUrl: jest.fn(async () => {}),
+    setNativeColorScheme: jest.fn(),
     ...options.services,
   };
   if (user) {

@@ -5,6 +5,8 @@ import { useEffect, useMemo, type ComponentProps, type PropsWithChildren } from 
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { useServices } from '@/lib/services/ServicesProvider';
+
 import { createPaperTheme } from './paper-theme';
 import { darkTheme, lightTheme, ThemeContext } from './theme';
 import { useThemePreference } from './theme-preference';
@@ -14,6 +16,7 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 };
 
 export function ThemeProvider({ children }: PropsWithChildren) {
+  const { setNativeColorScheme } = useServices();
   const [preference] = useThemePreference();
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
@@ -24,6 +27,10 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
+
+  useEffect(() => {
+    setNativeColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [setNativeColorScheme, preference]);
 
   return (
     <ThemeContext value={theme}>
