@@ -1,10 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+
+// In a shorter window the full-size illustration would push the action out of view.
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 700;
+const COMPACT_ILLUSTRATION_SIZE = 84;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -15,9 +19,11 @@ interface EmptyStateProps {
 
 /** Also serves for signed-out and locked states. It centres itself in the space it is given. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < FULL_SIZE_MIN_WINDOW_HEIGHT;
+
   return (
-    <View style={styles.container}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <Illustration name={illustration} size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />
       <Text role="heading" variant="sectionTitle" align="center" style={styles.text}>
         {title}
       </Text>
@@ -41,6 +47,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxxl,
     paddingBottom: spacing.xxxl * 2,
   },
+  compactContainer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   text: { maxWidth: 320 },
   action: { minWidth: 180, marginTop: spacing.md },
 });
