@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
+import { useIosAnnouncement } from '@/lib/components/live-region';
 import { Notice } from '@/lib/components/Notice';
 
 import type { BillingOutcome } from './purchase-flow';
@@ -7,18 +8,17 @@ import type { BillingOutcome } from './purchase-flow';
 /** Explains how a purchase or a restore ended. A cancellation is silent. */
 export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined }) {
   const { t } = useLingui();
+  const pendingMessage = t`Premium se activará cuando la tienda confirme el pago.`;
+  const nothingToRestoreMessage = t`Tu cuenta de la tienda no tiene ninguna suscripción activa.`;
+  // Notice announces every tone but the informational one, which these two outcomes have.
+  useIosAnnouncement(outcome?.status === 'pending' ? pendingMessage : undefined);
+  useIosAnnouncement(outcome?.status === 'nothingToRestore' ? nothingToRestoreMessage : undefined);
 
   switch (outcome?.status) {
     case 'failed':
       return <Notice tone="error" message={outcome.reason} />;
     case 'pending':
-      return (
-        <Notice
-          icon="clock"
-          title={t`Compra pendiente.`}
-          message={t`Premium se activará cuando la tienda confirme el pago.`}
-        />
-      );
+      return <Notice icon="clock" title={t`Compra pendiente.`} message={pendingMessage} />;
     case 'unverified':
       return (
         <Notice
@@ -28,7 +28,7 @@ export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined
         />
       );
     case 'nothingToRestore':
-      return <Notice message={t`Tu cuenta de la tienda no tiene ninguna suscripción activa.`} />;
+      return <Notice message={nothingToRestoreMessage} />;
     case 'restored':
       return <Notice tone="success" message={t`Restauramos tu suscripción.`} />;
     default:

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { BillingService } from '@/lib/services/billing/billing-service';
 import { createStoreBilling } from '@/lib/services/billing/store-billing';
@@ -109,6 +110,18 @@ it('says that a purchase is pending', async () => {
   await pressButton('Suscribirme');
 
   expect(await screen.findByText(/cuando la tienda confirme el pago/)).toBeOnTheScreen();
+});
+
+it('announces a pending purchase on iOS, which has no live regions', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const billing = createBillingMock();
+  billing.purchase.mockResolvedValue({ status: 'pending' });
+  await renderPaywall(billing);
+
+  await pressButton('Suscribirme');
+
+  await screen.findByText(/cuando la tienda confirme el pago/);
+  expect(announce).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 it('says that a paid purchase awaits verification', async () => {
