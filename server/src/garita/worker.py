@@ -2,7 +2,6 @@
 
 import asyncio
 import signal
-from contextlib import suppress
 from functools import partial
 
 from garita.accounts import jobs as accounts_jobs
@@ -35,9 +34,12 @@ def create_worker(settings: Settings, services: Services) -> Worker:
 
 async def run_worker(settings: Settings, services: Services) -> None:
     """Work until SIGINT or SIGTERM. A message in progress rolls back and is handled again."""
-    task = asyncio.create_task(create_worker(settings, services).run())
+    # An event, so that a second signal does not cancel the worker's clean-up.
+    stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
-    with suppress(asyncio.CancelledError):
-        await task
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+    async with asyncio.TaskGroup() as tasks:
+        worker_task = tasks.create_task(create_worker(settings, services).run())
+        await stop_requested.wait()
+        worker_task.cancel()
     await services.close()
