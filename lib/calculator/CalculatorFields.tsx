@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/lib/components/Chip';
@@ -17,18 +18,24 @@ import type { Calculator } from './use-calculator';
 const RISK_PRESETS = ['0.5', '1', '2'];
 const MAX_TEXT_LENGTH = 20;
 const BALANCE_FLEX = 1.4;
+// "0" and "0," are out of range, but they are also how "0,5" starts.
+const UNFINISHED_FRACTION_PATTERN = /^0[.,]?$/;
 
 export function CalculatorFields({ calculator }: { calculator: Calculator }) {
   const { t } = useLingui();
   const { form, updateForm, fields } = calculator;
+  const [focusedName, setFocusedName] = useState<TextFieldName | null>(null);
   const hasLargeText = useHasLargeText();
   const groupStyle = hasLargeText ? styles.fields : styles.row;
 
   function bindField(name: TextFieldName, flex = 1): Omit<TextFieldProps, 'label'> {
+    const isUnfinished = name === focusedName && UNFINISHED_FRACTION_PATTERN.test(form[name]);
     return {
       value: form[name],
       onChangeText: (text) => updateForm({ [name]: text }),
-      error: fields[name].error,
+      onFocus: () => setFocusedName(name),
+      onBlur: () => setFocusedName(null),
+      error: isUnfinished ? undefined : fields[name].error,
       inputMode: 'decimal',
       returnKeyType: 'done',
       maxLength: MAX_TEXT_LENGTH,

@@ -58,6 +58,22 @@ it('shows the allowed range beside a value outside it', async () => {
   expect(screen.getByText('El riesgo debe estar entre 0.1% y 10%.')).toBeOnTheScreen();
 });
 
+it('shows no error for the leading zero of a fraction being typed', async () => {
+  await renderCalculator();
+
+  await userEvent.type(await screen.findByLabelText('Riesgo'), '0,', { skipBlur: true });
+
+  expect(screen.queryByText(/El riesgo debe estar/)).toBeNull();
+});
+
+it('shows the error for a zero once its field is left', async () => {
+  await renderCalculator();
+
+  await userEvent.type(await screen.findByLabelText('Riesgo'), '0');
+
+  expect(screen.getByText(/El riesgo debe estar/)).toBeOnTheScreen();
+});
+
 it('takes the stop from the entry and stop prices', async () => {
   await renderCalculator();
   await selectInstrument('USDJPY');
