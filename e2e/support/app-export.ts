@@ -32,15 +32,7 @@ export function exportApp(): string {
     const partialDirectory = `${outputDirectory}-partial`;
     execFileSync(
       'npx',
-      [
-        'expo',
-        'export',
-        '--platform=web',
-        '--no-minify',
-        '--output-dir',
-        partialDirectory,
-        'dev',
-      ],
+      ['expo', 'export', '--platform=web', '--no-minify', '--output-dir', partialDirectory, 'dev'],
       { env: { ...process.env, ...EXPO_ENVIRONMENT }, stdio: ['ignore', 'pipe', 'inherit'] },
     );
     renameSync(partialDirectory, outputDirectory);
