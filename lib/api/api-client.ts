@@ -156,7 +156,7 @@ export class ApiClient {
   }
 }
 
-function createAuthorizationHeader(token: string | undefined): Record<string, string> {
+export function createAuthorizationHeader(token?: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 

@@ -4,6 +4,7 @@ import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createAuthorizationHeader } from '@/lib/api/api-client';
 import { useApi } from '@/lib/api/DataProvider';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { GradientBackground } from '@/lib/components/GradientBackground';
@@ -28,7 +29,7 @@ export function LessonVideo({ videoUrl }: { videoUrl: string }) {
 
   async function playVideo() {
     setHasFailed(false);
-    const headers = { Authorization: `Bearer ${await tokenStore.getToken()}` };
+    const headers = createAuthorizationHeader(await tokenStore.getToken());
     await createVideoSource(api.resolveUrl(videoUrl), headers).then(setSource, reportFailure);
   }
 
