@@ -62,7 +62,7 @@ def find_secrets(app, client, session, settings, article, lesson):
 
 
 @pytest.fixture(params=["guest", "free user", "expired member"])
-async def outsider(request, session):
+async def non_member(request, session):
     if request.param == "guest":
         return None
     if request.param == "free user":
@@ -74,16 +74,16 @@ async def test_member_gets_all_premium_content(session, find_secrets):
     assert await find_secrets(await create_premium_user(session)) == SECRETS
 
 
-async def test_outsider_gets_none_even_after_a_member_has_read_it(session, find_secrets, outsider):
+async def test_non_member_gets_none_after_a_member_has_read_it(session, find_secrets, non_member):
     await find_secrets(await create_premium_user(session))
 
-    assert await find_secrets(outsider) == set()
+    assert await find_secrets(non_member) == set()
 
 
-async def test_outsider_cannot_create_a_ticket(client, session, settings, outsider):
-    headers = await create_auth_headers(session, settings, outsider) if outsider else {}
+async def test_non_member_cannot_create_a_ticket(client, session, settings, non_member):
+    headers = await create_auth_headers(session, settings, non_member) if non_member else {}
     ticket = {"id": str(uuid4()), "subject": "Duda", "message": "¿Qué es un pip?"}
 
     response = await client.post("/support/tickets", json=ticket, headers=headers)
 
-    assert response.status_code == (403 if outsider else 401)
+    assert response.status_code == (403 if non_member else 401)
