@@ -2,6 +2,7 @@ import asyncio
 from functools import partial
 
 import httpx
+from fastapi import FastAPI
 from structlog.testing import capture_logs
 
 from garita.core.access import Public
@@ -9,14 +10,18 @@ from garita.core.errors import UnavailableError
 from garita.core.jobs import Worker
 
 
-async def request_failing_route(app, error):
-    @app.get("/failure", dependencies=[Public])
+async def request_failing_route(app, error, *, router=None, prefix=""):
+    @(router or app).get("/failure", dependencies=[Public])
     async def raise_error() -> None:
         raise error
 
     transport = httpx.ASGITransport(app, raise_app_exceptions=False)
     async with httpx.AsyncClient(transport=transport, base_url="http://garita.test") as client:
-        await client.get("/failure")
+        await client.get(f"{prefix}/failure")
+
+
+def list_logged_requests(entries):
+    return [(entry["route"], entry["status"]) for entry in entries if entry["event"] == "request"]
 
 
 async def test_unavailable_service_is_logged_with_its_cause(app):
@@ -24,6 +29,23 @@ async def test_unavailable_service_is_logged_with_its_cause(app):
         await request_failing_route(app, UnavailableError("Play answered 403"))
 
     assert "Play answered 403" in [entry.get("detail") for entry in entries]
+
+
+async def test_unhandled_error_is_logged_as_a_request(app):
+    with capture_logs() as entries:
+        await request_failing_route(app, RuntimeError())
+
+    assert list_logged_requests(entries) == [("/failure", 500)]
+
+
+async def test_error_that_a_mounted_app_answers_is_logged_once(app):
+    mounted_app = FastAPI()
+    app.mount("/mounted", mounted_app)
+
+    with capture_logs() as entries:
+        await request_failing_route(app, RuntimeError(), router=mounted_app, prefix="/mounted")
+
+    assert [status for _route, status in list_logged_requests(entries)] == [500]
 
 
 async def test_failed_job_is_logged_without_the_database_url(settings):

@@ -40,17 +40,32 @@ class RequestLogMiddleware:
         self._logger = structlog.get_logger()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
         start_time = time.perf_counter()
+        has_response_started = False
 
         async def send_and_log(message: Message) -> None:
+            nonlocal has_response_started
             if message["type"] == "http.response.start":
-                self._logger.info(
-                    "request",
-                    method=scope["method"],
-                    route=getattr(scope.get("route"), "path", None),
-                    status=message["status"],
-                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-                )
+                has_response_started = True
+                self._log_request(scope, message["status"], start_time)
             await send(message)
 
-        await self._app(scope, receive, send_and_log)
+        try:
+            await self._app(scope, receive, send_and_log)
+        except Exception:
+            # Starlette sends this response from outside every middleware.
+            if not has_response_started:
+                self._log_request(scope, 500, start_time)
+            raise
+
+    def _log_request(self, scope: Scope, status: int, start_time: float) -> None:
+        self._logger.info(
+            "request",
+            method=scope["method"],
+            route=getattr(scope.get("route"), "path", None),
+            status=status,
+            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+        )
