@@ -10,7 +10,8 @@ from garita.assistant.chat_model import ChatModel
 from garita.assistant.production import create_chat_model
 from garita.billing.production import create_receipt_verifier
 from garita.billing.verifier import ReceiptVerifier
-from garita.core.mail import Mailer, create_mailer
+from garita.core.mail import Mailer
+from garita.core.smtp import create_mailer
 
 
 @dataclass

@@ -9,7 +9,7 @@ from garita.alerts import jobs as alerts_jobs
 from garita.articles import jobs as articles_jobs
 from garita.assistant import jobs as assistant_jobs
 from garita.core.jobs import CLEANUP_INTERVAL_SECONDS, Worker
-from garita.core.mail import MAIL_KIND, deliver_mail
+from garita.core.mail import MAIL_KIND, delete_pending_mail, deliver_mail
 from garita.core.outbox import delete_completed_messages
 from garita.core.rate_limits import delete_expired_counters
 from garita.core.settings import Settings
@@ -22,7 +22,12 @@ def create_worker(settings: Settings, services: Services) -> Worker:
     worker = Worker(settings)
     worker.add_interval_job(delete_completed_messages, seconds=CLEANUP_INTERVAL_SECONDS)
     worker.add_interval_job(delete_expired_counters, seconds=CLEANUP_INTERVAL_SECONDS)
-    worker.add_outbox_consumer(MAIL_KIND, partial(deliver_mail, services.mailer), concurrency=2)
+    worker.add_outbox_consumer(
+        MAIL_KIND,
+        partial(deliver_mail, services.mailer),
+        concurrency=2,
+        on_abandoned=delete_pending_mail,
+    )
     accounts_jobs.register_jobs(worker)
     alerts_jobs.register_jobs(worker, services.push_gateway)
     articles_jobs.register_jobs(worker)

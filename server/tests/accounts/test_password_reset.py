@@ -9,6 +9,7 @@ from sqlalchemy import select
 from garita.accounts.models import ResetCode
 from garita.accounts.password_reset import CODE_LIFETIME_MINUTES, MAX_ATTEMPT_COUNT
 from garita.core.clock import get_current_time
+from garita.core.mail import PendingMail
 from garita.core.outbox import OutboxMessage
 from tests.factories.accounts import PASSWORD, create_user
 
@@ -125,6 +126,7 @@ async def test_database_does_not_keep_the_code(session, code):
     payloads = (await session.scalars(select(OutboxMessage.payload))).all()
 
     assert payloads == [{}, {}]
+    assert await session.scalar(select(PendingMail)) is None
     assert await session.scalar(select(ResetCode.code_hash)) != code
 
 

@@ -1,47 +1,40 @@
 """The reset mail, through the production mailer, to a local SMTP server."""
 
-import asyncio
 import re
 from datetime import timedelta
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.smtp import SMTP
 
+from garita.accounts.password_reset import CODE_LIFETIME_MINUTES
 from garita.core.clock import get_current_time
-from garita.core.mail import Mail, SmtpMailer, SmtpSettings
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-        self.recipients = []
-        self.is_refusing = False
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        if self.is_refusing:
-            return "451 Try again later"
-        self.recipients.extend(envelope.rcpt_tos)
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+from tests.factories.accounts import PASSWORD
+from tests.helpers.smtp import Inbox, create_smtp_mailer, serve_smtp
 
 
 @pytest.fixture
 async def inbox(services):
     inbox = Inbox()
-    loop = asyncio.get_running_loop()
-    async with await loop.create_server(
-        lambda: SMTP(inbox, hostname="test"), "127.0.0.1"
-    ) as server:
-        services.mailer = SmtpMailer(
-            SmtpSettings(
-                smtp_host="127.0.0.1",
-                smtp_port=server.sockets[0].getsockname()[1],
-                smtp_security="none",
-                mail_sender="hola@example.com",
-            )
-        )
+    async with serve_smtp(inbox) as server:
+        services.mailer = create_smtp_mailer(server)
         yield inbox
+
+
+@pytest.fixture
+async def refused_mail(inbox, client, worker, user):
+    """A reset mail that the server refused once, and would now accept."""
+    inbox.is_refusing = True
+    await client.post("/auth/reset-code", json={"email": user.email})
+    await worker.drain_outbox()
+    inbox.is_refusing = False
+
+
+@pytest.fixture
+def drain_outbox_after(worker, time_machine):
+    async def drain_outbox_after(*, minutes):
+        time_machine.move_to(get_current_time() + timedelta(minutes=minutes))
+        await worker.drain_outbox()
+
+    return drain_outbox_after
 
 
 async def test_mail_has_spanish_headers_and_one_recipient(inbox, client, worker, user):
@@ -65,28 +58,45 @@ async def test_delivered_code_resets_the_password(inbox, client, worker, user):
     assert response.status_code == 200
 
 
-async def test_refused_mail_is_sent_again(inbox, client, worker, user, time_machine):
-    inbox.is_refusing = True
-    await client.post("/auth/reset-code", json={"email": user.email})
-    await worker.drain_outbox()
-
-    inbox.is_refusing = False
-    time_machine.move_to(get_current_time() + timedelta(minutes=1))
-    await worker.drain_outbox()
+async def test_refused_mail_is_sent_again(inbox, refused_mail, drain_outbox_after):
+    await drain_outbox_after(minutes=1)
 
     assert len(inbox.messages) == 1
 
 
-@pytest.mark.parametrize("subject", ["Duda =?utf-8?q?a=0ABcc:_eva@example.com?=", "ñ" * 120])
-async def test_subject_arrives_as_typed(inbox, services, subject):
-    await services.mailer.send_mail(Mail(recipient="ana@example.com", subject=subject, text="Hola"))
+async def test_mail_is_not_retried_after_its_code_expires(inbox, refused_mail, drain_outbox_after):
+    await drain_outbox_after(minutes=CODE_LIFETIME_MINUTES)
 
-    assert inbox.messages[0]["Subject"] == subject
+    assert inbox.messages == []
 
 
-async def test_line_break_in_a_subject_adds_no_header(inbox, services):
-    subject = "Duda\r\nX-Injected: 1"
+async def test_mail_is_not_retried_after_a_new_code_replaces_its_own(
+    inbox, refused_mail, drain_outbox_after, client, worker, user
+):
+    await client.post("/auth/reset-code", json={"email": user.email})
+    await worker.drain_outbox()
 
-    await services.mailer.send_mail(Mail(recipient="ana@example.com", subject=subject, text="Hola"))
+    await drain_outbox_after(minutes=1)
 
-    assert inbox.messages[0]["Subject"] == "Duda X-Injected: 1"
+    assert len(inbox.messages) == 1
+
+
+async def test_mail_is_not_retried_after_a_password_change(
+    inbox, refused_mail, drain_outbox_after, client, headers
+):
+    body = {"currentPassword": PASSWORD, "newPassword": "a newer password"}
+    await client.put("/me/password", json=body, headers=headers)
+
+    await drain_outbox_after(minutes=1)
+
+    assert inbox.messages == []
+
+
+async def test_mail_is_not_retried_after_the_account_is_deleted(
+    inbox, refused_mail, drain_outbox_after, client, headers
+):
+    await client.request("DELETE", "/me", json={"password": PASSWORD}, headers=headers)
+
+    await drain_outbox_after(minutes=1)
+
+    assert inbox.messages == []

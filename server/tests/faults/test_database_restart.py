@@ -7,7 +7,7 @@ import pytest
 from dev.databases import create_database
 from garita.core.clock import get_current_time
 from garita.core.database import Database
-from garita.core.mail import Mail, enqueue_mail
+from garita.core.mail import Mail, MailPurpose, enqueue_mail
 from garita.markets.sentiment.models import SentimentReading
 from garita.markets.sentiment.schemas import SentimentInput
 from garita.markets.sentiment.service import record_sentiment_readings
@@ -106,7 +106,7 @@ async def test_worker_sends_mail_after_a_restart(cluster, worker, services, migr
     async with migrated_database.create_session() as session:
         user = await create_user(session)
         mail = Mail(recipient=user.email, subject="Asunto", text="Texto")
-        await enqueue_mail(session, mail, user_id=user.id)
+        await enqueue_mail(session, mail, user_id=user.id, purpose=MailPurpose.SUPPORT)
         await session.commit()
 
     assert await wait_until(lambda: services.mailer.sent_mails) == [mail]

@@ -5,27 +5,25 @@ from contextlib import asynccontextmanager, suppress
 from uuid import uuid4
 
 import pytest
-from aiosmtpd.smtp import SMTP
 
-from garita.core.mail import SmtpMailer, SmtpSettings
 from garita.core.outbox import enqueue_message
 from garita.worker import create_worker
-from tests.accounts.test_smtp import Inbox
-from tests.factories.accounts import create_user
+from tests.factories.accounts import PASSWORD, create_auth_headers, create_user
 from tests.helpers.server import wait_until
+from tests.helpers.smtp import Inbox, create_smtp_mailer, serve_smtp
 
 MARKUP = "<b>Duda</b>"
 
 
-def create_mailer(server):
-    return SmtpMailer(
-        SmtpSettings(
-            smtp_host="127.0.0.1",
-            smtp_port=server.sockets[0].getsockname()[1],
-            smtp_security="none",
-            mail_sender="hola@example.com",
-        )
-    )
+class BlockedMailer:
+    """Unlike an SMTP connection, it has no timeout that would end the delivery."""
+
+    def __init__(self):
+        self.is_sending = asyncio.Event()
+
+    async def send_mail(self, _mail):
+        self.is_sending.set()
+        await asyncio.Future()
 
 
 @asynccontextmanager
@@ -46,7 +44,7 @@ async def hanging_connections(services):
     async with await asyncio.start_server(
         lambda _reader, writer: writers.append(writer), "127.0.0.1"
     ) as server:
-        services.mailer = create_mailer(server)
+        services.mailer = create_smtp_mailer(server)
         yield writers
         for writer in writers:
             writer.close()
@@ -80,6 +78,21 @@ async def test_hanging_mail_server_delays_no_request_or_other_message(
     assert all(response.is_success for response in responses)
 
 
+async def test_account_is_deleted_while_its_mail_is_being_sent(client, session, settings, services):
+    services.mailer = mailer = BlockedMailer()
+    user = await create_user(session)
+    headers = await create_auth_headers(session, settings, user)
+    await client.post("/auth/reset-code", json={"email": user.email})
+
+    async with run_in_background(create_worker(settings, services)), asyncio.timeout(30):
+        await mailer.is_sending.wait()
+        response = await client.request(
+            "DELETE", "/me", json={"password": PASSWORD}, headers=headers
+        )
+
+    assert response.status_code == 204
+
+
 async def test_markup_and_line_breaks_in_a_ticket_stay_text(
     api_client, console, settings, services, records
 ):
@@ -91,11 +104,8 @@ async def test_markup_and_line_breaks_in_a_ticket_stay_text(
     )
     await console.submit(f"/support-ticket/edit/{ticket_id}", {"reply": MARKUP})
 
-    loop = asyncio.get_running_loop()
-    async with await loop.create_server(
-        lambda: SMTP(inbox, hostname="test"), "127.0.0.1"
-    ) as server:
-        services.mailer = create_mailer(server)
+    async with serve_smtp(inbox) as server:
+        services.mailer = create_smtp_mailer(server)
         async with run_in_background(create_worker(settings, services)):
             [message] = await wait_until(lambda: inbox.messages)
 

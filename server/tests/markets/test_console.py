@@ -2,8 +2,10 @@ import shutil
 
 import pytest
 
+from garita.markets.metatrader import importer
 from tests.factories.markets import create_candles
 from tests.helpers.console import parse_page
+from tests.helpers.outbox import exhaust_attempts
 
 HISTORY = b"2024.03.12,15:00,10,12,9,11,5\n2024.03.12,16:00,11,15,11,14,5\n"
 CANDLE_VALUES = {
@@ -102,6 +104,33 @@ async def test_import_fails_when_the_worker_cannot_find_the_file(console, worker
     await worker.drain_outbox()
 
     assert "ya no está en el servidor" in (await read_progress_page(console, response)).text
+
+
+@pytest.fixture
+async def abandoned_upload(console, worker, monkeypatch):
+    """The response to an upload whose second candle fails to be stored at every attempt."""
+    store_bars = importer.store_bars
+
+    async def store_first_bar_only(session, symbol, timeframe, bars):
+        if bars[0].open != 10:
+            raise OSError("disk full")
+        return await store_bars(session, symbol, timeframe, bars)
+
+    monkeypatch.setattr(importer, "BATCH_SIZE", 1)
+    monkeypatch.setattr(importer, "store_bars", store_first_bar_only)
+    response = await upload_history(console)
+    await exhaust_attempts(worker)
+    return response
+
+
+async def test_import_fails_when_its_attempts_run_out(console, abandoned_upload):
+    page = await read_progress_page(console, abandoned_upload)
+
+    assert "La importación quedó incompleta." in page.text
+
+
+async def test_uploaded_file_is_deleted_when_its_attempts_run_out(abandoned_upload, settings):
+    assert list(settings.upload_directory.rglob("*.csv")) == []
 
 
 async def test_upload_named_after_another_symbol_is_refused(console):

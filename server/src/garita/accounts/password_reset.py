@@ -17,7 +17,7 @@ from garita.accounts.service import replace_password_hash, reset_sign_in_limits
 from garita.core.clock import get_current_time
 from garita.core.database import Database
 from garita.core.errors import UnavailableError
-from garita.core.mail import Mail, Mailer, enqueue_mail
+from garita.core.mail import Mail, Mailer, MailPurpose, cancel_mails, enqueue_mail
 from garita.core.outbox import enqueue_message
 from garita.core.rate_limits import enforce_rate_limit
 from garita.core.settings import Settings
@@ -67,17 +67,21 @@ async def issue_reset_code(
     if user is None:
         return
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+    expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
     await session.merge(
         ResetCode(
             user_id=user.id,
             code_hash=_hash_code(settings, code),
             attempt_count=0,
-            expires_at=get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+            expires_at=expires_at,
         )
     )
+    await cancel_mails(session, user.id, MailPurpose.RESET_CODE)
     text = MAIL_TEXT.format(code=code, minutes=CODE_LIFETIME_MINUTES)
     mail = Mail(recipient=user.email, subject="Tu código de Garita", text=text)
-    await enqueue_mail(session, mail, user_id=user.id)
+    await enqueue_mail(
+        session, mail, user_id=user.id, purpose=MailPurpose.RESET_CODE, expires_at=expires_at
+    )
 
 
 async def reset_password(

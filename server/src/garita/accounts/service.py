@@ -16,6 +16,7 @@ from garita.accounts.models import AuthSession, ResetCode, User
 from garita.accounts.passwords import hash_password, verify_password
 from garita.core.database import Database
 from garita.core.errors import ConflictError, NotFoundError
+from garita.core.mail import MailPurpose, cancel_mails
 from garita.core.rate_limits import enforce_rate_limit, reset_rate_limit
 from garita.core.settings import Settings
 
@@ -123,6 +124,7 @@ async def replace_password_hash(
     )
     await revoke_user_sessions(session, user, kept_session=kept_session)
     await session.execute(delete(ResetCode).where(ResetCode.user_id == user.id))
+    await cancel_mails(session, user.id, MailPurpose.RESET_CODE)
 
 
 async def update_display_name(session: AsyncSession, user: User, display_name: str | None) -> None:

@@ -30,6 +30,7 @@ class _Consumer:
     kind: str
     handler: OutboxHandler
     concurrency: int
+    on_abandoned: OutboxHandler | None
     message_arrived: asyncio.Event = field(default_factory=asyncio.Event)
 
 
@@ -56,12 +57,20 @@ class Worker:
             coalesce=True,
         )
 
-    def add_outbox_consumer(self, kind: str, handler: OutboxHandler, concurrency: int = 1) -> None:
+    def add_outbox_consumer(
+        self,
+        kind: str,
+        handler: OutboxHandler,
+        concurrency: int = 1,
+        *,
+        on_abandoned: OutboxHandler | None = None,
+    ) -> None:
         """Handle messages of kind. A slow kind never delays another.
 
-        Each running handler holds one database connection.
+        Each running handler holds one database connection. on_abandoned gets the payload of a
+        message whose last attempt failed.
         """
-        self._consumers[kind] = _Consumer(kind, handler, concurrency)
+        self._consumers[kind] = _Consumer(kind, handler, concurrency, on_abandoned)
 
     async def run(self) -> None:
         """Work until cancelled."""
@@ -96,7 +105,9 @@ class Worker:
 
     async def _process_next(self, consumer: _Consumer) -> bool:
         async with self.database.begin() as session:
-            return await process_next_message(session, consumer.kind, consumer.handler)
+            return await process_next_message(
+                session, consumer.kind, consumer.handler, consumer.on_abandoned
+            )
 
     async def _consume(self, consumer: _Consumer) -> None:
         while True:

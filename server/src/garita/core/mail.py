@@ -1,18 +1,23 @@
 """Plain-text mail, sent by the worker through the outbox."""
 
-from email.header import Header
-from typing import Any, Literal, Protocol
-from uuid import UUID
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, Protocol
+from uuid import UUID, uuid4
 
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
-from pydantic import BaseModel, EmailStr, NameEmail, SecretStr
+import structlog
+from pydantic import BaseModel
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
 
+from garita.core.clock import get_current_time
+from garita.core.models import Base, OwnerId, PrimaryKey
 from garita.core.outbox import enqueue_message
-from garita.core.settings import ConfigurationError, EnvironmentSettings, load_settings
 
 MAIL_KIND = "mail"
-SMTP_TIMEOUT_SECONDS = 20
+
+logger = structlog.get_logger()
 
 
 class Mail(BaseModel):
@@ -25,62 +30,63 @@ class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None: ...
 
 
-class SmtpSettings(EnvironmentSettings):
-    smtp_host: str | None = None
-    smtp_port: int = 587
-    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
-    smtp_username: str = ""
-    smtp_password: SecretStr = SecretStr("")
-    mail_sender: EmailStr | None = None
+class MailPurpose(StrEnum):
+    RESET_CODE = "reset_code"
+    SUPPORT = "support"
 
 
-class SmtpMailer:
-    def __init__(self, settings: SmtpSettings) -> None:
-        if settings.smtp_host is None or settings.mail_sender is None:
-            raise ConfigurationError("mail needs both GARITA_SMTP_HOST and GARITA_MAIL_SENDER")
-        self._client = FastMail(
-            ConnectionConfig(
-                MAIL_SERVER=settings.smtp_host,
-                MAIL_PORT=settings.smtp_port,
-                MAIL_STARTTLS=settings.smtp_security == "starttls",
-                MAIL_SSL_TLS=settings.smtp_security == "tls",
-                MAIL_USERNAME=settings.smtp_username,
-                MAIL_PASSWORD=settings.smtp_password,
-                USE_CREDENTIALS=bool(settings.smtp_username),
-                MAIL_FROM=settings.mail_sender,
-                MAIL_FROM_NAME="Garita",
-                TIMEOUT=SMTP_TIMEOUT_SECONDS,
-            )
-        )
+class PendingMail(Base):
+    """A mail until it is sent. Deleting the row cancels the mail.
 
-    async def send_mail(self, mail: Mail) -> None:
-        await self._client.send_message(
-            MessageSchema(
-                recipients=[NameEmail("", mail.recipient)],
-                subject=_encode_subject(mail.subject),
-                body=mail.text,
-                subtype=MessageType.plain,
-            )
-        )
+    Its outbox message holds only the id, because the worker locks that message while it waits for
+    the mail server, and a request that deleted it would wait too.
+    """
+
+    __tablename__ = "pending_mails"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[OwnerId] = mapped_column(index=True)
+    purpose: Mapped[MailPurpose]
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    text: Mapped[str]
+    expires_at: Mapped[datetime | None]
 
 
-def _encode_subject(subject: str) -> str:
-    """Encode one line. ASCII is encoded too, or a client would decode a typed "=?utf-8?…?="."""
-    return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode()
+async def enqueue_mail(
+    session: AsyncSession,
+    mail: Mail,
+    *,
+    user_id: UUID,
+    purpose: MailPurpose,
+    expires_at: datetime | None = None,
+) -> None:
+    """Store mail for the worker, which makes no attempt to send it from expires_at on."""
+    pending_mail = PendingMail(
+        id=uuid4(), user_id=user_id, purpose=purpose, expires_at=expires_at, **mail.model_dump()
+    )
+    session.add(pending_mail)
+    await enqueue_message(session, MAIL_KIND, {"mail_id": str(pending_mail.id)})
 
 
-def create_mailer() -> Mailer | None:
-    settings = load_settings(SmtpSettings)
-    return SmtpMailer(settings) if settings.smtp_host else None
-
-
-async def enqueue_mail(session: AsyncSession, mail: Mail, *, user_id: UUID) -> None:
-    await enqueue_message(session, MAIL_KIND, mail, user_id=user_id)
+async def cancel_mails(session: AsyncSession, user_id: UUID, purpose: MailPurpose) -> None:
+    await session.execute(delete(PendingMail).filter_by(user_id=user_id, purpose=purpose))
 
 
 async def deliver_mail(
-    mailer: Mailer | None, _session: AsyncSession, payload: dict[str, Any]
+    mailer: Mailer | None, session: AsyncSession, payload: dict[str, Any]
 ) -> None:
-    """Without a mailer, discard the mail, which would otherwise stay pending indefinitely."""
-    if mailer is not None:
-        await mailer.send_mail(Mail.model_validate(payload))
+    pending_mail = await session.get(PendingMail, UUID(payload["mail_id"]))
+    if pending_mail is None:
+        return
+    if mailer is None:
+        logger.warning("mail_dropped", reason="not_configured", purpose=pending_mail.purpose)
+    elif pending_mail.expires_at and pending_mail.expires_at <= get_current_time():
+        logger.warning("mail_dropped", reason="expired", purpose=pending_mail.purpose)
+    else:
+        await mailer.send_mail(Mail.model_validate(pending_mail, from_attributes=True))
+    await delete_pending_mail(session, payload)
+
+
+async def delete_pending_mail(session: AsyncSession, payload: dict[str, Any]) -> None:
+    await session.execute(delete(PendingMail).filter_by(id=UUID(payload["mail_id"])))

@@ -3,11 +3,10 @@
 from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 from typing import Any
-from uuid import UUID
 
 import structlog
 from pydantic import BaseModel
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, delete, select, text
+from sqlalchemy import BigInteger, Identity, Index, delete, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -28,6 +27,8 @@ logger = structlog.get_logger()
 
 
 class OutboxMessage(Base):
+    """Locked while its handler runs, so no request may change it and no deletion cascades to it."""
+
     __tablename__ = "outbox_messages"
     __table_args__ = (
         Index(
@@ -42,21 +43,10 @@ class OutboxMessage(Base):
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     kind: Mapped[str]
     payload: Mapped[dict[str, Any]]
-    user_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
-    )
     deduplication_key: Mapped[str | None] = mapped_column(unique=True)
     available_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     completed_at: Mapped[datetime | None]
-
-
-class RetryLater(Exception):  # noqa: N818
-    """Raised by a handler to roll back its writes and run again after delay."""
-
-    def __init__(self, delay: timedelta) -> None:
-        super().__init__(f"retry requested after {delay}")
-        self.delay = delay
 
 
 async def enqueue_message(
@@ -66,18 +56,16 @@ async def enqueue_message(
     *,
     deduplication_key: str | None = None,
     available_at: datetime | None = None,
-    user_id: UUID | None = None,
 ) -> bool:
     """Store a message, unless deduplication_key was used in the last seven days.
 
-    Return whether it was stored. A message with a user_id is deleted with that account.
+    Return whether it was stored.
     """
     message_id = await session.scalar(
         insert(OutboxMessage)
         .values(
             kind=kind,
             payload=payload.model_dump(mode="json") if isinstance(payload, BaseModel) else payload,
-            user_id=user_id,
             deduplication_key=deduplication_key,
             available_at=available_at or get_current_time(),
         )
@@ -88,11 +76,16 @@ async def enqueue_message(
     return message_id is not None
 
 
-async def process_next_message(session: AsyncSession, kind: str, handler: OutboxHandler) -> bool:
+async def process_next_message(
+    session: AsyncSession,
+    kind: str,
+    handler: OutboxHandler,
+    on_abandoned: OutboxHandler | None = None,
+) -> bool:
     """Run handler on the oldest due message of kind, and return whether there was one.
 
     The row stays locked until the session ends, so the message of a killed worker is free at
-    once and delivery is at least once.
+    once and delivery is at least once. on_abandoned runs after the last attempt has failed.
     """
     message = await session.scalar(
         select(OutboxMessage)
@@ -107,14 +100,22 @@ async def process_next_message(session: AsyncSession, kind: str, handler: Outbox
     )
     if message is None:
         return False
+    # The row is written only afterwards: an insert with the same deduplication_key waits for an
+    # uncommitted write, though not for a lock.
+    error = await _run_handler(session, handler, message.payload)
     message.attempt_count += 1
-    try:
-        async with session.begin_nested():
-            await handler(session, message.payload)
-    except Exception as error:
-        await session.refresh(message)
-        _schedule_retry(message, error)
+
+    log = logger.bind(kind=kind, message_id=message.id, attempt=message.attempt_count)
+    if error is None:
+        _complete_message(message)
+    elif message.attempt_count < MAX_ATTEMPT_COUNT:
+        log.warning("outbox_message_failed", exc_info=error)
+        delay = min(FIRST_RETRY_DELAY * 2 ** (message.attempt_count - 1), MAX_RETRY_DELAY)
+        message.available_at = get_current_time() + delay
     else:
+        log.error("outbox_message_abandoned", exc_info=error)
+        if on_abandoned and (error := await _run_handler(session, on_abandoned, message.payload)):
+            log.error("outbox_cleanup_failed", exc_info=error)
         _complete_message(message)
     return True
 
@@ -124,20 +125,19 @@ async def delete_completed_messages(session: AsyncSession) -> None:
     await session.execute(delete(OutboxMessage).where(OutboxMessage.completed_at < cutoff_time))
 
 
-def _schedule_retry(message: OutboxMessage, error: Exception) -> None:
-    log = logger.bind(kind=message.kind, message_id=message.id, attempt=message.attempt_count)
-    if message.attempt_count >= MAX_ATTEMPT_COUNT:
-        log.error("outbox_message_abandoned", exc_info=error)
-        _complete_message(message)
-    elif isinstance(error, RetryLater):
-        message.available_at = get_current_time() + error.delay
-    else:
-        log.warning("outbox_message_failed", exc_info=error)
-        delay = min(FIRST_RETRY_DELAY * 2 ** (message.attempt_count - 1), MAX_RETRY_DELAY)
-        message.available_at = get_current_time() + delay
+async def _run_handler(
+    session: AsyncSession, handler: OutboxHandler, payload: dict[str, Any]
+) -> Exception | None:
+    """Return the exception that handler raises, with its writes rolled back."""
+    try:
+        async with session.begin_nested():
+            await handler(session, payload)
+    except Exception as error:
+        return error
+    return None
 
 
 def _complete_message(message: OutboxMessage) -> None:
     message.completed_at = get_current_time()
-    # A payload can hold a reset code or an address, which must not outlive the delivery.
+    # A payload can hold an email address, which must not outlive the delivery.
     message.payload = {}

@@ -1,15 +1,17 @@
-from typing import Any
-from uuid import UUID
-
-from sqlalchemy.ext.asyncio import AsyncSession
+from functools import partial
 
 from garita.core.jobs import Worker
-from garita.markets.metatrader.uploads import CANDLE_IMPORT_MESSAGE, run_candle_import
+from garita.markets.metatrader.uploads import (
+    CANDLE_IMPORT_KIND,
+    abandon_candle_import,
+    run_candle_import,
+)
 
 
 def register_jobs(worker: Worker) -> None:
-    async def handle_candle_import(_session: AsyncSession, payload: dict[str, Any]) -> None:
-        import_id = UUID(payload["import_id"])
-        await run_candle_import(worker.database, worker.settings.upload_directory, import_id)
-
-    worker.add_outbox_consumer(CANDLE_IMPORT_MESSAGE, handle_candle_import)
+    upload_directory = worker.settings.upload_directory
+    worker.add_outbox_consumer(
+        CANDLE_IMPORT_KIND,
+        partial(run_candle_import, worker.database, upload_directory),
+        on_abandoned=partial(abandon_candle_import, upload_directory),
+    )

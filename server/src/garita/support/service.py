@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from garita.accounts.models import User
 from garita.core.clock import get_current_time
 from garita.core.errors import ConflictError, RateLimitError
-from garita.core.mail import Mail, enqueue_mail
+from garita.core.mail import Mail, MailPurpose, enqueue_mail
 from garita.core.pagination import fetch_page
 from garita.support.models import SupportTicket, TicketStatus
 from garita.support.schemas import TicketCreate
@@ -63,7 +63,8 @@ async def answer_ticket(
     else:
         ticket.status = TicketStatus.ANSWERED if reply else TicketStatus.OPEN
     if has_new_reply or is_closing:
-        await enqueue_mail(session, _create_mail(ticket, has_new_reply), user_id=ticket.user_id)
+        mail = _create_mail(ticket, has_new_reply)
+        await enqueue_mail(session, mail, user_id=ticket.user_id, purpose=MailPurpose.SUPPORT)
 
 
 async def _enforce_daily_limit(session: AsyncSession, user: User) -> None:

@@ -2,6 +2,7 @@
 
 import asyncio
 import shutil
+from contextlib import suppress
 from dataclasses import asdict
 from pathlib import Path
 from typing import Any, BinaryIO
@@ -20,7 +21,7 @@ from garita.markets.metatrader.history import HistoryFile
 from garita.markets.metatrader.importer import ImportProgress, import_history
 from garita.markets.models import CandleImport, CandleImportStatus
 
-CANDLE_IMPORT_MESSAGE = "candle_import"
+CANDLE_IMPORT_KIND = "candle_import"
 IMPORT_DIRECTORY_NAME = "candle-imports"
 RECENT_IMPORT_COUNT = 10
 
@@ -39,7 +40,7 @@ async def enqueue_candle_import(
         id=uuid4(), file_name=file_name, symbol=symbol, time_zone=time_zone
     )
     session.add(candle_import)
-    await enqueue_message(session, CANDLE_IMPORT_MESSAGE, {"import_id": str(candle_import.id)})
+    await enqueue_message(session, CANDLE_IMPORT_KIND, {"import_id": str(candle_import.id)})
     await asyncio.to_thread(_save_file, file, _get_file_path(upload_directory, candle_import.id))
     return candle_import
 
@@ -56,8 +57,14 @@ async def list_recent_imports(session: AsyncSession) -> list[CandleImport]:
     return list(await session.scalars(statement.limit(RECENT_IMPORT_COUNT)))
 
 
-async def run_candle_import(database: Database, upload_directory: Path, import_id: UUID) -> None:
-    """Import the uploaded file, record the outcome on its CandleImport and delete the file."""
+async def run_candle_import(
+    database: Database, upload_directory: Path, _session: AsyncSession, payload: dict[str, Any]
+) -> None:
+    """Import the uploaded file, record the outcome on its CandleImport and delete the file.
+
+    It uses transactions of its own, so that the console sees the progress.
+    """
+    import_id = UUID(payload["import_id"])
     async with database.begin() as session:
         candle_import = await get_candle_import(session, import_id)
     if candle_import.is_finished:
@@ -87,6 +94,18 @@ async def run_candle_import(database: Database, upload_directory: Path, import_i
     else:
         await update_import(status=CandleImportStatus.COMPLETED)
     path.unlink(missing_ok=True)
+
+
+async def abandon_candle_import(
+    upload_directory: Path, session: AsyncSession, payload: dict[str, Any]
+) -> None:
+    candle_import = await get_candle_import(session, UUID(payload["import_id"]))
+    if not candle_import.is_finished:
+        candle_import.status = CandleImportStatus.FAILED
+        candle_import.error_message = "La importación se interrumpió. Sube el archivo de nuevo."
+    # The file system may be the cause of the failure, which must be recorded regardless.
+    with suppress(OSError):
+        _get_file_path(upload_directory, candle_import.id).unlink()
 
 
 def _check_file_name(file_name: str, symbol: str) -> None:

@@ -10,7 +10,7 @@
   <div class="form">
     <div>{{ import_status(candle_import) }}</div>
     {% if candle_import.status == "failed" %}
-      <p class="notice notice-danger" role="alert"><strong>No se importó nada.</strong>{{ candle_import.error_message }}</p>
+      <p class="notice notice-danger" role="alert"><strong>{{ "La importación quedó incompleta." if candle_import.stored_count else "No se importó nada." }}</strong>{{ candle_import.error_message }}</p>
     {% elif candle_import.status == "completed" %}
       <p class="notice notice-success" role="status">
         <strong>{{ count(candle_import.stored_count) }} velas importadas.</strong>
