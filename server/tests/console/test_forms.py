@@ -5,7 +5,8 @@ from hypothesis import strategies as st
 from selectolax.lexbor import LexborHTMLParser
 from starlette.datastructures import FormData
 
-from garita.console.forms import ConsoleForm, NumberField
+from garita.console.fields import NumberField
+from garita.console.forms import ConsoleForm
 
 
 class PriceForm(ConsoleForm):

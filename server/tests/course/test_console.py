@@ -50,7 +50,7 @@ async def test_save_without_a_file_keeps_the_video(save_lesson, lesson):
 async def test_video_can_be_removed(save_lesson, lesson):
     await save_lesson(video=MP4_BYTES)
 
-    await save_lesson(removes_video="y")
+    await save_lesson(remove_video="y")
 
     assert lesson.video_id is None
 

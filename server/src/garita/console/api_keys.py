@@ -7,8 +7,9 @@ from wtforms.validators import DataRequired, Length
 
 from garita.accounts.api_keys import create_api_key, revoke_api_key
 from garita.accounts.models import ApiKey
-from garita.console.forms import ConsoleForm, TrimmedTextField
-from garita.console.views import ServiceModelView
+from garita.console.fields import TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
 
 
 class ApiKeyForm(ConsoleForm):

@@ -6,12 +6,10 @@ from fastapi import FastAPI
 from sqladmin import Admin
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import async_sessionmaker
-from starlette.datastructures import MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.middleware import Middleware
 from starlette.requests import Request
 from starlette.responses import Response
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from garita.console.accounts.views import VIEWS as ACCOUNTS_VIEWS
 from garita.console.api_keys import ApiKeyView
@@ -22,16 +20,22 @@ from garita.console.billing.views import VIEWS as BILLING_VIEWS
 from garita.console.calendar.views import VIEWS as CALENDAR_VIEWS
 from garita.console.course.views import VIEWS as COURSE_VIEWS
 from garita.console.csrf import get_csrf_token
-from garita.console.formats import format_date, format_decimal, format_instant
+from garita.console.formats import (
+    format_badge,
+    format_count,
+    format_date,
+    format_decimal,
+    format_instant,
+)
 from garita.console.glossary.views import VIEWS as GLOSSARY_VIEWS
+from garita.console.headers import PrivateHeadersMiddleware
 from garita.console.markets.views import VIEWS as MARKETS_VIEWS
+from garita.console.sections import ConsoleSection
 from garita.console.snapshots.views import VIEWS as SNAPSHOTS_VIEWS
 from garita.console.support.views import VIEWS as SUPPORT_VIEWS
-from garita.console.views import ConsoleSection
 from garita.core.database import Database
 from garita.core.error_handlers import convert_to_domain_error
 from garita.core.errors import DomainError
-from garita.core.pages import PAGE_HEADERS
 from garita.core.settings import Settings
 
 CONSOLE_PATH = "/console"
@@ -61,7 +65,7 @@ def mount_console(app: FastAPI, settings: Settings, database: Database) -> None:
         base_url=CONSOLE_PATH,
         title="Garita",
         templates_dir=str(Path(__file__).parent / "templates"),
-        middlewares=[Middleware(_PrivateHeadersMiddleware)],
+        middlewares=[Middleware(PrivateHeadersMiddleware)],
         authentication_backend=authentication,
     )
     authentication.templates = console.templates
@@ -69,7 +73,11 @@ def mount_console(app: FastAPI, settings: Settings, database: Database) -> None:
         get_csrf_token=get_csrf_token, menu_categories=MENU_CATEGORIES
     )
     console.templates.env.filters.update(
-        format_instant=format_instant, format_date=format_date, format_decimal=format_decimal
+        format_badge=format_badge,
+        format_count=format_count,
+        format_date=format_date,
+        format_decimal=format_decimal,
+        format_instant=format_instant,
     )
     for view in VIEWS:
         console.add_view(view)
@@ -94,18 +102,3 @@ def get_upload_limits() -> dict[str, int]:
         for view in VIEWS
         if view.max_body_size is not None
     }
-
-
-class _PrivateHeadersMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
-        self._app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_headers(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                for name, value in {**PAGE_HEADERS, "Cache-Control": "private, no-cache"}.items():
-                    headers.setdefault(name, value)
-            await send(message)
-
-        await self._app(scope, receive, send_with_headers)

@@ -4,6 +4,7 @@ from datetime import date, datetime
 from decimal import Decimal
 
 from babel import dates
+from markupsafe import Markup
 
 from garita.core.clock import PUERTO_RICO_TIME_ZONE
 
@@ -24,3 +25,12 @@ def format_decimal(value: Decimal) -> str:
 
 def format_boolean(value: bool) -> str:
     return "Sí" if value else "No"
+
+
+def format_count(count: int) -> str:
+    return f"{count:,}"
+
+
+def format_badge(label: str, tone: str | None = None) -> Markup:
+    """tone is "positive", "warning" or "danger". None is neutral."""
+    return Markup('<span class="badge badge-{}">{}</span>').format(tone or "neutral", label)

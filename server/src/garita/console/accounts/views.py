@@ -8,8 +8,10 @@ from wtforms.validators import DataRequired, Length
 from garita.accounts.emails import normalize_email
 from garita.accounts.legal_pages import update_legal_page
 from garita.accounts.models import LegalPage, User
-from garita.console.forms import ConsoleForm, RichTextField, TrimmedTextField
-from garita.console.views import ConsoleSection, ServiceModelView
+from garita.console.fields import RichTextField, TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
+from garita.console.sections import ConsoleSection
 
 
 class UserView(ServiceModelView, model=User):

@@ -20,10 +20,15 @@ from garita.articles.covers import COVER_ID_PATTERN, MAX_COVER_BYTES
 from garita.articles.editing import UNSAVED_VERSION
 from garita.articles.labels import CATEGORY_LABELS, KIND_LABELS, LEVEL_KIND_LABELS, STATUS_LABELS
 from garita.articles.models import Article, ArticleCategory, ArticleKind, ArticleStatus, LevelKind
-from garita.console.forms import ConsoleForm, InstantField, NumberField, RichTextField, UploadField
-from garita.markets.instruments import INSTRUMENTS
-
-MAX_PRICE_DECIMALS = 5
+from garita.console.fields import (
+    INSTRUMENT_CHOICES,
+    MAX_PRICE_DECIMALS,
+    InstantField,
+    NumberField,
+    RichTextField,
+    UploadField,
+)
+from garita.console.forms import ConsoleForm
 
 
 class LevelForm(Form):
@@ -72,14 +77,7 @@ class ArticleForm(ConsoleForm):
     )
     author_role = StringField("Firma", default="Redacción", description="Un cargo o una mesa.")
     is_premium = BooleanField("Solo para miembros premium")
-    symbol = SelectField(
-        "Gráfico",
-        choices=[
-            ("", "Sin gráfico"),
-            *((symbol, f"{symbol} · {item.name}") for symbol, item in INSTRUMENTS.items()),
-        ],
-        default="",
-    )
+    symbol = SelectField("Gráfico", choices=[("", "Sin gráfico"), *INSTRUMENT_CHOICES], default="")
     levels = FieldList(
         FormField(LevelForm),
         min_entries=content.MAX_LEVEL_COUNT,

@@ -21,7 +21,7 @@ from garita.articles.search import MAX_QUERY_LENGTH
 from garita.articles.service import ArticleNotFoundError
 from garita.console.articles.forms import ArticleForm, create_edit_form
 from garita.console.context import begin_session, get_console_settings
-from garita.console.views import ConsolePage, ConsoleSection
+from garita.console.sections import ConsolePage, ConsoleSection
 from garita.core.body_limit import DEFAULT_MAX_BODY_SIZE
 from garita.core.error_handlers import convert_to_domain_error
 from garita.core.errors import InvalidInputError

@@ -6,7 +6,7 @@ from starlette.responses import RedirectResponse, Response
 from garita.assistant.models import AnswerReportReason
 from garita.assistant.reports import list_reports, mark_report_reviewed
 from garita.console.context import begin_session
-from garita.console.views import ConsolePage, ConsoleSection
+from garita.console.sections import ConsolePage, ConsoleSection
 
 LABELS_BY_REASON = {
     AnswerReportReason.INCORRECT: "Incorrecta o confusa",

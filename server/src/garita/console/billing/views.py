@@ -8,8 +8,10 @@ from wtforms.validators import DataRequired, InputRequired, Length
 from garita.billing.grants import create_grant, revoke_grant
 from garita.billing.models import ComplimentaryGrant, Subscription
 from garita.billing.products import Plan, Store
-from garita.console.forms import ConsoleForm, TrimmedTextField
-from garita.console.views import ConsoleSection, ServiceModelView
+from garita.console.fields import TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
+from garita.console.sections import ConsoleSection
 from garita.core.clock import get_current_time
 
 STORE_NAMES = {Store.APP_STORE: "App Store", Store.PLAY_STORE: "Google Play"}

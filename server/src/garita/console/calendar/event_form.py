@@ -8,7 +8,8 @@ from garita.calendar.figures import FigureUnit, InvalidFigureError, normalize_fi
 from garita.calendar.models import Indicator
 from garita.calendar.schedule import EventTiming, Schedule, create_untimed_schedule
 from garita.console.calendar.labels import IMPORTANCE_LABELS
-from garita.console.forms import ConsoleForm, InstantField, TrimmedTextField
+from garita.console.fields import InstantField, TrimmedTextField
+from garita.console.forms import ConsoleForm
 from garita.core.clock import PUERTO_RICO_TIME_ZONE
 from garita.core.countries import get_country_name
 from garita.core.errors import InvalidInputError

@@ -19,7 +19,7 @@ from garita.calendar.schedule import MAX_YEAR, MIN_YEAR, get_source_week, get_we
 from garita.console.calendar.event_form import EventForm, create_new_event_form, read_event_details
 from garita.console.calendar.labels import TEMPLATE_HELPERS
 from garita.console.context import begin_session, get_editor
-from garita.console.views import ServiceModelView
+from garita.console.model_view import ServiceModelView
 from garita.core.clock import get_current_time
 from garita.core.errors import ConflictError, InvalidInputError
 

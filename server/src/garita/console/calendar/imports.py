@@ -12,8 +12,9 @@ from garita.calendar.imports.service import import_calendar, plan_import
 from garita.calendar.schedule import get_source_week
 from garita.console.calendar.labels import TEMPLATE_HELPERS
 from garita.console.context import begin_session, get_editor
-from garita.console.forms import ConsoleForm, UploadField
-from garita.console.views import ConsolePage
+from garita.console.fields import UploadField
+from garita.console.forms import ConsoleForm
+from garita.console.sections import ConsolePage
 from garita.core.errors import InvalidInputError
 
 

@@ -1,6 +1,5 @@
 from typing import Any
 
-from markupsafe import Markup
 from sqladmin.filters import StaticValuesFilter
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
@@ -12,8 +11,10 @@ from garita.calendar.currencies import COUNTRIES, ISSUERS_BY_CURRENCY
 from garita.calendar.figures import FigureUnit
 from garita.calendar.indicators import save_indicator
 from garita.calendar.models import MAX_EXPLANATION_LENGTH, MAX_TITLE_LENGTH, Indicator
-from garita.console.forms import ConsoleForm, TrimmedTextField
-from garita.console.views import ServiceModelView
+from garita.console.fields import TrimmedTextField
+from garita.console.formats import format_badge
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
 from garita.core.countries import get_country_name
 
 COUNTRY_CHOICES = [(country, get_country_name(country)) for country in COUNTRIES]
@@ -85,9 +86,7 @@ class IndicatorView(ServiceModelView, model=Indicator):
         "country": lambda indicator, _name: get_country_name(indicator.country),
         "type": lambda indicator, _name: TYPE_LABELS[indicator.type],
         "needs_review": lambda indicator, _name: (
-            Markup('<span class="badge badge-warning">Por revisar</span>')
-            if indicator.needs_review
-            else "Listo"
+            format_badge("Por revisar", "warning") if indicator.needs_review else "Listo"
         ),
     }
     column_searchable_list = ["title", "source_title", "subject"]

@@ -21,7 +21,7 @@ from garita.calendar.releases import (
 from garita.calendar.schedule import EventTiming
 from garita.console.calendar.labels import TEMPLATE_HELPERS
 from garita.console.context import begin_session, get_editor
-from garita.console.views import ConsolePage
+from garita.console.sections import ConsolePage
 from garita.core.clock import get_current_time
 from garita.core.errors import DomainError, InvalidInputError
 

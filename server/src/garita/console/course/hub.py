@@ -1,13 +1,12 @@
-from sqladmin import expose
+from typing import Any
+
 from sqlalchemy.ext.asyncio import AsyncSession
-from starlette.requests import Request
-from starlette.responses import Response
 from wtforms.validators import DataRequired, Length
 
-from garita.console.context import begin_session
-from garita.console.forms import ConsoleForm, TrimmedTextField
+from garita.console.fields import TrimmedTextField
+from garita.console.form_page import FormPage
+from garita.console.forms import ConsoleForm
 from garita.console.versions import check_version, compute_version
-from garita.console.views import ConsolePage
 from garita.course.community import find_invite_url, set_invite_url
 from garita.course.lessons import lock_course_title, rename_course
 
@@ -20,25 +19,25 @@ class HubForm(ConsoleForm):
     )
 
 
-async def _lock_values(session: AsyncSession) -> dict[str, str | None]:
-    return {"course_title": await lock_course_title(session), "url": await find_invite_url(session)}
-
-
-class HubPage(ConsolePage):
+class HubPage(FormPage[HubForm]):
+    identity = "hub"
     name = "Curso y comunidad"
     description = "El nombre del curso y el enlace de invitación."
     category = "Miembros"
     icon = "ti ti-users-group"
 
-    @expose("/hub", identity="hub", methods=["GET", "POST"])
-    async def edit_hub(self, request: Request) -> Response:
-        async with begin_session(request) as session:
-            values = await _lock_values(session)
-        form = HubForm(data=values, record_version=compute_version(values))
+    form_class = HubForm
 
-        async def save_hub(session: AsyncSession) -> None:
-            check_version(form.record_version.data, await _lock_values(session))
-            await rename_course(session, form.data["course_title"])
-            await set_invite_url(session, form.url.data)
+    async def load_context(self, session: AsyncSession) -> dict[str, Any]:
+        return {
+            "course_title": await lock_course_title(session),
+            "url": await find_invite_url(session),
+        }
 
-        return await self.handle_form(request, form, save_hub)
+    def create_initial_form(self, context: dict[str, Any]) -> HubForm:
+        return HubForm(data=context, record_version=compute_version(context))
+
+    async def save_form(self, session: AsyncSession, form: HubForm) -> None:
+        check_version(form.record_version.data, await self.load_context(session))
+        await rename_course(session, form.data["course_title"])
+        await set_invite_url(session, form.url.data)

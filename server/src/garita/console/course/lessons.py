@@ -8,8 +8,10 @@ from wtforms import BooleanField, IntegerField, SelectField
 from wtforms.validators import DataRequired, InputRequired, Length, NumberRange
 
 from garita.console.context import get_console_settings
-from garita.console.forms import ConsoleForm, RichTextField, TrimmedTextField, UploadField
-from garita.console.views import ServiceModelView
+from garita.console.fields import RichTextField, TrimmedTextField, UploadField
+from garita.console.formats import format_boolean
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
 from garita.core.body_limit import MEGABYTE
 from garita.course.lessons import delete_lesson, save_lesson
 from garita.course.models import CourseModule, Lesson
@@ -32,7 +34,7 @@ class LessonForm(ConsoleForm):
         accept="video/mp4",
         description=f"MP4 con H.264 y AAC, de hasta {MAX_VIDEO_SIZE // MEGABYTE} MB. Opcional.",
     )
-    removes_video = BooleanField("Quitar el video actual")
+    remove_video = BooleanField("Quitar el video actual")
 
 
 class LessonView(ServiceModelView, model=Lesson):
@@ -51,7 +53,9 @@ class LessonView(ServiceModelView, model=Lesson):
         Lesson.duration_min: "Minutos",
         Lesson.video_id: "Video",
     }
-    column_formatters = {Lesson.video_id: lambda lesson, _column: "Sí" if lesson.video_id else "No"}
+    column_formatters = {
+        Lesson.video_id: lambda lesson, _column: format_boolean(bool(lesson.video_id))
+    }
     column_searchable_list = [Lesson.title]
     column_default_sort = [("module.order", False), (Lesson.order, False)]
 
@@ -86,7 +90,7 @@ class LessonView(ServiceModelView, model=Lesson):
     async def update_record(
         self, request: Request, session: AsyncSession, record: Lesson, values: dict[str, Any]
     ) -> None:
-        video_id = None if values["removes_video"] else record.video_id
+        video_id = None if values["remove_video"] else record.video_id
         if values["video"] is not None:
             video_id = await store_video(get_console_settings(request), values["video"].file)
         await save_lesson(

@@ -5,8 +5,9 @@ from starlette.requests import Request
 from wtforms import IntegerField
 from wtforms.validators import DataRequired, InputRequired, Length, NumberRange
 
-from garita.console.forms import ConsoleForm, InstantField, TrimmedTextField
-from garita.console.views import ServiceModelView
+from garita.console.fields import InstantField, TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
 from garita.course.community import MAX_DURATION_MIN, delete_mentorship, save_mentorship
 from garita.course.models import MentorshipSession
 

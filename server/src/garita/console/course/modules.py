@@ -5,8 +5,9 @@ from starlette.requests import Request
 from wtforms import IntegerField
 from wtforms.validators import DataRequired, InputRequired, Length, NumberRange
 
-from garita.console.forms import ConsoleForm, TrimmedTextField
-from garita.console.views import ServiceModelView
+from garita.console.fields import TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
 from garita.course.lessons import delete_module, save_module
 from garita.course.models import CourseModule
 

@@ -7,8 +7,10 @@ from starlette.requests import Request
 from wtforms import SelectField, TextAreaField
 from wtforms.validators import DataRequired, Length
 
-from garita.console.forms import ConsoleForm, TrimmedTextField
-from garita.console.views import ConsoleSection, ServiceModelView
+from garita.console.fields import TrimmedTextField
+from garita.console.forms import ConsoleForm
+from garita.console.model_view import ServiceModelView
+from garita.console.sections import ConsoleSection
 from garita.glossary.models import GlossaryCategory, GlossaryTerm
 from garita.glossary.service import delete_term, save_term
 

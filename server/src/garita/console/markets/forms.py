@@ -3,21 +3,25 @@ from zoneinfo import available_timezones
 from wtforms import DateField, SelectField
 from wtforms.validators import DataRequired, InputRequired, Optional, ValidationError
 
-from garita.console.forms import ConsoleForm, InstantField, NumberField, UploadField
+from garita.console.fields import (
+    INSTRUMENT_CHOICES,
+    MAX_PRICE_DECIMALS,
+    InstantField,
+    NumberField,
+    UploadField,
+)
+from garita.console.forms import ConsoleForm
 from garita.core.body_limit import MEGABYTE
 from garita.core.clock import get_current_time
 from garita.markets.bars import MIN_TIME
 from garita.markets.chart_page import TIMEFRAME_LABELS
-from garita.markets.instruments import INSTRUMENTS
 from garita.markets.metatrader.broker_zone import NEW_YORK_PLUS_7
 
 MAX_HISTORY_FILE_SIZE = 200 * MEGABYTE
-MAX_TYPED_PRICE_DECIMALS = 5
 
 
 def _create_symbol_field() -> SelectField:
-    choices = [(symbol, f"{symbol} · {item.name}") for symbol, item in INSTRUMENTS.items()]
-    return SelectField("Instrumento", choices=choices)
+    return SelectField("Instrumento", choices=INSTRUMENT_CHOICES)
 
 
 def _require_number(_form: ConsoleForm, field: NumberField) -> None:
@@ -29,7 +33,7 @@ def _require_number(_form: ConsoleForm, field: NumberField) -> None:
 def _create_price_field(label: str) -> NumberField:
     return NumberField(
         label,
-        max_decimal_places=MAX_TYPED_PRICE_DECIMALS,
+        max_decimal_places=MAX_PRICE_DECIMALS,
         validators=[InputRequired(), _require_number],
     )
 

@@ -1,15 +1,13 @@
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
-from sqladmin import expose
-from starlette.requests import Request
-from starlette.responses import Response
+from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import DateField, Field, FieldList, IntegerField
 from wtforms.validators import InputRequired, NumberRange, Optional, ValidationError
 
-from garita.console.context import begin_session
-from garita.console.forms import ConsoleForm, NumberField
-from garita.console.views import ConsolePage
+from garita.console.fields import NumberField
+from garita.console.form_page import FormPage
+from garita.console.forms import ConsoleForm
 from garita.markets.fed.schemas import (
     MAX_FUTURES_PRICE,
     MAX_RATE,
@@ -100,23 +98,25 @@ class FedForm(ConsoleForm):
         )
 
 
-class FedPage(ConsolePage):
+class FedPage(FormPage[FedForm]):
+    identity = "fed"
     name = "Monitor de la Fed"
     description = "Rango actual y probabilidades de la próxima decisión."
     category = "Mercados"
     icon = "ti ti-building-bank"
 
-    @expose("/fed", identity="fed", methods=["GET", "POST"])
-    async def edit_snapshot(self, request: Request) -> Response:
-        async with begin_session(request) as session:
-            snapshot = await get_fed_snapshot(session)
-        form = FedForm(obj=snapshot)
-        return await self.handle_form(
-            request,
-            form,
-            lambda session: record_fed_readings(session, [form.create_input()]),
-            "snapshots/fed.html",
-            snapshot=snapshot,
-            month_labels=MONTH_LABELS_BY_OFFSET,
-            change_labels=CHANGE_LABELS,
-        )
+    form_class = FedForm
+    template_name = "snapshots/fed.html"
+
+    async def load_context(self, session: AsyncSession) -> dict[str, Any]:
+        return {
+            "snapshot": await get_fed_snapshot(session),
+            "month_labels": MONTH_LABELS_BY_OFFSET,
+            "change_labels": CHANGE_LABELS,
+        }
+
+    def create_initial_form(self, context: dict[str, Any]) -> FedForm:
+        return FedForm(obj=context["snapshot"])
+
+    async def save_form(self, session: AsyncSession, form: FedForm) -> None:
+        await record_fed_readings(session, [form.create_input()])

@@ -1,12 +1,12 @@
-from sqladmin import expose
-from starlette.requests import Request
-from starlette.responses import Response
+from typing import Any
+
+from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import IntegerField
 from wtforms.validators import InputRequired, NumberRange, Optional
 
-from garita.console.context import begin_session
-from garita.console.forms import ConsoleForm, InstantField
-from garita.console.views import ConsolePage
+from garita.console.fields import InstantField
+from garita.console.form_page import FormPage
+from garita.console.forms import ConsoleForm
 from garita.markets.sentiment.schemas import SentimentInput
 from garita.markets.sentiment.service import get_sentiment_snapshot, record_sentiment_readings
 
@@ -24,23 +24,18 @@ class SentimentForm(ConsoleForm):
     )
 
 
-class SentimentPage(ConsolePage):
+class SentimentPage(FormPage[SentimentForm]):
+    identity = "sentiment"
     name = "Miedo y codicia"
     description = "Lecturas del índice de sentimiento."
     category = "Mercados"
     icon = "ti ti-gauge"
 
-    @expose("/sentiment", identity="sentiment", methods=["GET", "POST"])
-    async def add_reading(self, request: Request) -> Response:
-        async with begin_session(request) as session:
-            snapshot = await get_sentiment_snapshot(session)
-        form = SentimentForm()
-        return await self.handle_form(
-            request,
-            form,
-            lambda session: record_sentiment_readings(
-                session, [SentimentInput.model_validate(form.data)]
-            ),
-            "snapshots/sentiment.html",
-            snapshot=snapshot,
-        )
+    form_class = SentimentForm
+    template_name = "snapshots/sentiment.html"
+
+    async def load_context(self, session: AsyncSession) -> dict[str, Any]:
+        return {"snapshot": await get_sentiment_snapshot(session)}
+
+    async def save_form(self, session: AsyncSession, form: SentimentForm) -> None:
+        await record_sentiment_readings(session, [SentimentInput.model_validate(form.data)])

@@ -1,5 +1,5 @@
+from garita.console.sections import ConsoleSection
 from garita.console.snapshots.fed import FedPage
 from garita.console.snapshots.sentiment import SentimentPage
-from garita.console.views import ConsoleSection
 
 VIEWS: list[type[ConsoleSection]] = [FedPage, SentimentPage]

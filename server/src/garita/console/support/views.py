@@ -7,8 +7,10 @@ from starlette.requests import Request
 from wtforms import BooleanField, TextAreaField
 from wtforms.validators import Length
 
+from garita.console.formats import format_badge
 from garita.console.forms import ConsoleForm
-from garita.console.views import ConsoleSection, ServiceModelView
+from garita.console.model_view import ServiceModelView
+from garita.console.sections import ConsoleSection
 from garita.support.models import SupportTicket, TicketStatus
 from garita.support.service import answer_ticket
 
@@ -17,12 +19,11 @@ STATUS_LABELS = {
     TicketStatus.ANSWERED: "Respondida",
     TicketStatus.CLOSED: "Cerrada",
 }
-BADGE_CLASSES = {TicketStatus.OPEN: "badge-warning", TicketStatus.ANSWERED: "badge-positive"}
+STATUS_TONES = {TicketStatus.OPEN: "warning", TicketStatus.ANSWERED: "positive"}
 
 
 def _format_status(ticket: Any, _column: object) -> Markup:
-    badge = Markup('<span class="badge {}">{}</span>')
-    return badge.format(BADGE_CLASSES.get(ticket.status, ""), STATUS_LABELS[ticket.status])
+    return format_badge(STATUS_LABELS[ticket.status], STATUS_TONES.get(ticket.status))
 
 
 class AnswerForm(ConsoleForm):

@@ -1,5 +1,5 @@
 {% macro status_badge(article, labels) -%}
-  <span class="badge {{ {'published': 'badge-positive', 'scheduled': 'badge-warning'}.get(article.status, '') }}">{{ labels.STATUS_LABELS[article.status] }}</span>
+  {{ labels.STATUS_LABELS[article.status] | format_badge({"published": "positive", "scheduled": "warning"}.get(article.status)) }}
 {%- endmacro %}
 
 {% macro stylesheets() -%}

@@ -13,7 +13,7 @@
   {% for report in reports %}
     <article class="report">
       <header>
-        <span class="badge {{ '' if is_reviewed else 'badge-warning' }}">{{ labels_by_reason[report.reason] }}</span>
+        {{ labels_by_reason[report.reason] | format_badge(none if is_reviewed else "warning") }}
         <span class="caption">{{ report.created_at | format_instant }}</span>
       </header>
       <h2 class="report-question">{{ report.question_text }}</h2>

@@ -5,7 +5,7 @@
 {%- endmacro %}
 
 {% macro status_badge(event) -%}
-  <span class="badge {{ 'badge-positive' if event.is_released }} {{ 'badge-danger' if event.status == 'cancelled' }}">{{ status_labels[event.status] }}</span>
+  {{ status_labels[event.status] | format_badge("positive" if event.is_released else "danger" if event.status == "cancelled" else none) }}
 {%- endmacro %}
 
 {% macro importance_meter(importance) -%}

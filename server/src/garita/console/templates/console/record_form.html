@@ -13,6 +13,5 @@
   {% if model_view.can_edit %}
     <button class="button-outline" name="save" value="Save and continue editing">Guardar y seguir</button>
   {% endif %}
-  {% block extra_buttons %}{% endblock %}
   <a class="button-text" href="{{ section_url(request, model_view) }}">Cancelar</a>
 {% endblock %}

@@ -10,5 +10,5 @@
   </div>
   {{ render_field(form.body) }}
   {{ render_field(form.video, "Reemplazar el video" if obj and obj.video_id else None) }}
-  {% if obj and obj.video_id %}{{ render_field(form.removes_video) }}{% endif %}
+  {% if obj and obj.video_id %}{{ render_field(form.remove_video) }}{% endif %}
 {% endblock %}

@@ -1,5 +1,5 @@
 {% extends "console/form.html" %}
-{% from "markets/macros.html" import count, import_status %}
+{% from "markets/macros.html" import import_status %}
 
 {% block buttons %}<button class="button">Importar</button>{% endblock %}
 
@@ -14,7 +14,7 @@
             <tr>
               <td><a class="row-link" href="?id={{ candle_import.id }}">{{ candle_import.file_name }}</a></td>
               <td>{{ candle_import.symbol }} {{ candle_import.timeframe or "" }}</td>
-              <td>{{ count(candle_import.stored_count) }}</td>
+              <td>{{ candle_import.stored_count | format_count }}</td>
               <td>{{ import_status(candle_import) }}</td>
               <td>{{ candle_import.created_at | format_instant }}</td>
             </tr>

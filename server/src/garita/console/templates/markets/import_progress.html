@@ -1,5 +1,5 @@
 {% extends "console/layout.html" %}
-{% from "markets/macros.html" import count, import_status %}
+{% from "markets/macros.html" import import_status %}
 
 {% block head %}
   {% if not candle_import.is_finished %}<meta http-equiv="refresh" content="2">{% endif %}
@@ -13,9 +13,9 @@
       <p class="notice notice-danger" role="alert"><strong>{{ "La importación quedó incompleta." if candle_import.stored_count else "No se importó nada." }}</strong>{{ candle_import.error_message }}</p>
     {% elif candle_import.status == "completed" %}
       <p class="notice notice-success" role="status">
-        <strong>{{ count(candle_import.stored_count) }} velas importadas.</strong>
-        Nuevas o modificadas: {{ count(candle_import.changed_count) }}.
-        Sin cambios: {{ count(candle_import.stored_count - candle_import.changed_count) }}.
+        <strong>{{ candle_import.stored_count | format_count }} velas importadas.</strong>
+        Nuevas o modificadas: {{ candle_import.changed_count | format_count }}.
+        Sin cambios: {{ (candle_import.stored_count - candle_import.changed_count) | format_count }}.
       </p>
     {% else %}
       <progress
@@ -26,9 +26,9 @@
       <p class="notice" role="status">
         <strong>
           {% if candle_import.status == "storing" %}
-            {{ count(candle_import.stored_count) }} de {{ count(candle_import.validated_count) }} velas guardadas.
+            {{ candle_import.stored_count | format_count }} de {{ candle_import.validated_count | format_count }} velas guardadas.
           {% else %}
-            {{ count(candle_import.validated_count) }} velas revisadas.
+            {{ candle_import.validated_count | format_count }} velas revisadas.
           {% endif %}
         </strong>
         Puedes salir de esta página: la importación continúa.

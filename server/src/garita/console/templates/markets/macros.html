@@ -1,12 +1,10 @@
 {% macro import_status(candle_import) -%}
-  {% set label, class_name = {
-    "queued": ("En espera", ""),
-    "validating": ("Revisando", "badge-warning"),
-    "storing": ("Guardando", "badge-warning"),
-    "completed": ("Importado", "badge-positive"),
-    "failed": ("Rechazado", "badge-danger"),
+  {% set label, tone = {
+    "queued": ("En espera", none),
+    "validating": ("Revisando", "warning"),
+    "storing": ("Guardando", "warning"),
+    "completed": ("Importado", "positive"),
+    "failed": ("Rechazado", "danger"),
   }[candle_import.status] %}
-  <span class="badge {{ class_name }}">{{ label }}</span>
+  {{ label | format_badge(tone) }}
 {%- endmacro %}
-
-{% macro count(value) %}{{ "{:,}".format(value) }}{% endmacro %}

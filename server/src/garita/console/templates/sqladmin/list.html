@@ -11,7 +11,6 @@
 {% endblock %}
 
 {% block content %}
-  {% block before_table %}{% endblock %}
   {% if model_view.column_searchable_list or model_view.get_filters() %}
     <form class="toolbar" method="get" role="search">
       {% if model_view.column_searchable_list %}
@@ -58,7 +57,7 @@
     </div>
     <footer class="pagination">
       {% set skipped_count = (pagination.page - 1) * pagination.page_size %}
-      <span class="caption">{{ skipped_count + 1 }}–{{ skipped_count + pagination.rows | length }} de {{ "{:,}".format(pagination.count) }}{{ " o más" if request.query_params.get("search") and pagination.count == model_view.max_search_count }}</span>
+      <span class="caption">{{ skipped_count + 1 }}–{{ skipped_count + pagination.rows | length }} de {{ pagination.count | format_count }}{{ " o más" if request.query_params.get("search") and pagination.count == model_view.max_search_count }}</span>
       {% if pagination.has_previous %}<a class="button-outline" href="{{ pagination.previous_page.url }}">Anterior</a>{% endif %}
       {% if pagination.has_next %}<a class="button-outline" href="{{ pagination.next_page.url }}">Siguiente</a>{% endif %}
     </footer>

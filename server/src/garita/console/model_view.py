@@ -1,17 +1,16 @@
-"""Base classes of the console's sections."""
+"""The base class of the sections that list and edit a model."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqladmin import BaseView, ModelView, expose
+from sqladmin import ModelView, expose
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.flash import Flash
 from sqlalchemy import Select
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
@@ -19,51 +18,10 @@ from starlette.responses import RedirectResponse, Response
 from garita.console.context import begin_session
 from garita.console.formats import format_boolean, format_date, format_decimal, format_instant
 from garita.console.forms import ConsoleForm, split_error_messages
+from garita.console.sections import SAVED_MESSAGE, ConsoleSection
 from garita.console.versions import VERSION_FIELD, check_version, compute_version
 from garita.core.error_handlers import convert_to_domain_error
 from garita.core.errors import DomainError, NotFoundError
-
-SAVED_MESSAGE = "Cambios guardados."
-
-
-class ConsoleSection(BaseView):
-    description: ClassVar[str] = ""
-    """One sentence under the section's title and on the start page."""
-
-    max_body_size: ClassVar[int | None] = None
-    """Limit of requests under /console/<identity>, for a section that takes uploads."""
-
-
-class ConsolePage(ConsoleSection):
-    """A section with its own pages. Its first exposed method is the menu's target."""
-
-    async def render_page(
-        self, request: Request, template_name: str, status_code: int = 200, **context: object
-    ) -> Response:
-        context = {"title": self.name, "subtitle": self.description, **context}
-        return await self.templates.TemplateResponse(request, template_name, context, status_code)
-
-    async def handle_form(
-        self,
-        request: Request,
-        form: ConsoleForm,
-        save: Callable[[AsyncSession], Awaitable[object]],
-        template_name: str = "console/form.html",
-        **context: object,
-    ) -> Response:
-        """Show form. On a valid POST, call save in a transaction and reload the page."""
-        if request.method == "POST":
-            form.process(await request.form())
-            try:
-                if form.validate():
-                    async with begin_session(request) as session:
-                        await save(session)
-                    Flash.success(request, SAVED_MESSAGE)
-                    return RedirectResponse(request.url, 303)
-            except (DomainError, SQLAlchemyError) as error:
-                form.add_error(convert_to_domain_error(error))
-        status_code = 400 if form.errors else 200
-        return await self.render_page(request, template_name, status_code, form=form, **context)
 
 
 class ServiceModelView(ConsoleSection, ModelView):
