@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { defineSetting, useSetting } from '@/lib/storage/settings';
 
-const onboardingSetting = defineSetting('hasCompletedOnboarding', v.boolean(), false);
+export const onboardingSetting = defineSetting('hasCompletedOnboarding', v.boolean(), false);
 
 export function useHasCompletedOnboarding() {
   return useSetting(onboardingSetting);

@@ -52,6 +52,7 @@ export class FakeServer implements Transport {
   private readonly requests: FakeRequest[] = [];
   private readonly streams: { pathname: string; stream: FakeStream }[] = [];
   private readonly networkListeners = new Set<(hasNetwork: boolean) => void>();
+  private readonly revokedTokens = new Set<string | null>();
   private hasNetwork = true;
   private isReachable = true;
 
@@ -108,6 +109,11 @@ export class FakeServer implements Transport {
   setUnreachable(isUnreachable: boolean): void {
     this.isReachable = !isUnreachable;
     if (isUnreachable) this.streams.forEach(({ stream }) => stream.fail());
+  }
+
+  /** Answers 401 to every later request that carries token. */
+  revokeToken(token: string): void {
+    this.revokedTokens.add(token);
   }
 
   subscribeToNetwork(listener: (hasNetwork: boolean) => void): () => void {
@@ -171,6 +177,7 @@ export class FakeServer implements Transport {
       token: typeof authorization === 'string' ? authorization.replace('Bearer ', '') : null,
     };
     this.requests.push(request);
+    if (this.revokedTokens.has(request.token)) return createErrorReply(401, 'unauthorized');
 
     for (const { method, urlTemplate, handler } of this.routes) {
       const path = method === request.method && matchUrlTemplate(urlTemplate, request.pathname);
