@@ -46,6 +46,7 @@ export const APP_ROUTES: AppRoute[] = [
   { name: 'paywall', visitors: ['member', 'guest'] },
   { name: 'premium', visitors: ['member', 'guest'] },
   { name: 'profile', visitors: ['member', 'guest'] },
+  { name: 'reset-code', getPath: () => '/reset-code?email=ana@example.com', visitors: ['guest'] },
   { name: 'reset-password', visitors: ['guest'] },
   { name: 'sign-in', visitors: ['guest'] },
   { name: 'sign-up', visitors: ['guest'] },

@@ -3,17 +3,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
 
 import { useApi } from '@/lib/api/DataProvider';
-import { FormTextField } from '@/lib/components/FormTextField';
 
+import { EmailField, ExistingPasswordField } from './forms/credential-fields';
 import { emailSchema, existingPasswordSchema } from './forms/field-schemas';
 import { ForgotPasswordLink } from './forms/ForgotPasswordLink';
 import { FormScreen } from './forms/FormScreen';
-import {
-  emailInputProps,
-  existingPasswordInputProps,
-  getLastFieldProps,
-  getNextFieldProps,
-} from './forms/input-props';
+import { getLastFieldProps, getNextFieldProps } from './forms/input-props';
 import { useAccountForm } from './forms/use-account-form';
 import { useSignInRequest } from './SignInRequestProvider';
 import { useCompleteSignIn } from './use-complete-sign-in';
@@ -29,7 +24,7 @@ export function SignInScreen() {
   const form = useAccountForm({
     schema,
     defaultValues: { email, password: '' },
-    onSubmit: async (body) => completeSignIn(await api.post('/auth/sign-in', { body })),
+    onSubmit: (body) => completeSignIn(api.post('/auth/sign-in', { body })),
   });
   const getEmail = () => form.getValues('email');
 
@@ -46,19 +41,14 @@ export function SignInScreen() {
       form={form}
       submitLabel={t`Iniciar sesión`}
     >
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t`Correo`}
-        placeholder={t`tu@correo.com`}
-        {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <ExistingPasswordField
         control={form.control}
         name="password"
-        label={t`Contraseña`}
-        {...existingPasswordInputProps}
         {...getLastFieldProps(form.submit)}
       />
       <ForgotPasswordLink getEmail={getEmail} />

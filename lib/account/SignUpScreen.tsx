@@ -8,15 +8,10 @@ import { FormTextField } from '@/lib/components/FormTextField';
 import { Text } from '@/lib/components/Text';
 import { spacing } from '@/lib/theme/tokens';
 
-import { emailSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from './forms/field-schemas';
+import { EmailField, NewPasswordField } from './forms/credential-fields';
+import { emailSchema, newPasswordSchema } from './forms/field-schemas';
 import { FormScreen } from './forms/FormScreen';
-import {
-  displayNameInputProps,
-  emailInputProps,
-  getLastFieldProps,
-  getNextFieldProps,
-  newPasswordInputProps,
-} from './forms/input-props';
+import { displayNameInputProps, getLastFieldProps, getNextFieldProps } from './forms/input-props';
 import { LinkRow } from './forms/LinkRow';
 import { useAccountForm } from './forms/use-account-form';
 import { useCompleteSignIn } from './use-complete-sign-in';
@@ -37,7 +32,7 @@ export function SignUpScreen() {
   const form = useAccountForm({
     schema,
     defaultValues: { displayName: '', email, password: '' },
-    onSubmit: async (body) => completeSignIn(await api.post('/auth/sign-up', { body })),
+    onSubmit: (body) => completeSignIn(api.post('/auth/sign-up', { body })),
   });
 
   return (
@@ -61,20 +56,15 @@ export function SignUpScreen() {
         {...displayNameInputProps}
         {...getNextFieldProps(() => form.setFocus('email'))}
       />
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t`Correo`}
-        placeholder={t`tu@correo.com`}
-        {...emailInputProps}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t`Contraseña`}
-        hint={t`Al menos ${MIN_PASSWORD_LENGTH} caracteres.`}
-        {...newPasswordInputProps}
         {...getLastFieldProps(form.submit)}
       />
       <Text variant="caption" color="textSecondary" style={styles.consent}>

@@ -1,4 +1,4 @@
-import { ApiError } from '@/lib/api/api-error';
+import { isUnauthorized } from '@/lib/api/api-error';
 import type { DataLayer } from '@/lib/api/data-layer';
 import { isPrivateQuery } from '@/lib/api/query-client';
 import type { TokenStore } from '@/lib/services/token-store/token-store';
@@ -18,6 +18,8 @@ interface Session {
 export class SessionStore {
   private session: Session | null = null;
   private orphanToken: string | null = null;
+  /** Settles when the session reflects the last request that revokes its token. Never rejects. */
+  private pendingRevocation: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<() => void>();
   private readonly rejectionListeners = new Set<() => void>();
 
@@ -64,6 +66,16 @@ export class SessionStore {
       .catch(logStorageError);
   }
 
+  /** Adopts the session that request returns. A password change or reset revokes the current one. */
+  replaceSession(request: Promise<Session>): Promise<void> {
+    return this.trackRevocation(request.then((session) => this.startSession(session)));
+  }
+
+  deleteAccount(password: string): Promise<void> {
+    const request = this.dataLayer.api.delete('/me', { body: { password } });
+    return this.trackRevocation(request.then(() => this.discardSession()));
+  }
+
   async updateUser(user: User): Promise<void> {
     if (this.session?.user.id !== user.id) return;
     this.setSession({ ...this.session, user });
@@ -79,15 +91,6 @@ export class SessionStore {
     void this.revokeOrphanToken();
   }
 
-  /** Forgets a session that the server no longer accepts. */
-  async discardSession(): Promise<void> {
-    await Promise.all([
-      this.switchSession(null),
-      deleteStoredUser().catch(logStorageError),
-      this.tokenStore.deleteToken().catch(logStorageError),
-    ]);
-  }
-
   async revokeOrphanToken(): Promise<void> {
     const token = this.orphanToken;
     if (!token) return;
@@ -95,13 +98,22 @@ export class SessionStore {
     try {
       await this.dataLayer.api.post('/auth/sign-out', { token });
     } catch (error) {
-      const isAlreadyRevoked = error instanceof ApiError && error.status === 401;
+      const isAlreadyRevoked = isUnauthorized(error);
       if (!isAlreadyRevoked) return;
     }
     if (this.orphanToken !== token) return;
     this.orphanToken = null;
     // A sign-in since then has replaced the stored token with its own.
     if (!this.session) await this.tokenStore.deleteToken().catch(logStorageError);
+  }
+
+  /** Forgets a session that the server no longer accepts. */
+  private async discardSession(): Promise<void> {
+    await Promise.all([
+      this.switchSession(null),
+      deleteStoredUser().catch(logStorageError),
+      this.tokenStore.deleteToken().catch(logStorageError),
+    ]);
   }
 
   private async switchSession(session: Session | null): Promise<void> {
@@ -119,12 +131,24 @@ export class SessionStore {
   private setSession(session: Session | null): void {
     this.session = session;
     this.dataLayer.api.setCredentials(
-      session && { token: session.token, onUnauthorized: () => this.handleUnauthorized() },
+      session && {
+        token: session.token,
+        onUnauthorized: () => void this.handleUnauthorized(session.token),
+      },
     );
     this.listeners.forEach((listener) => listener());
   }
 
-  private handleUnauthorized(): void {
+  private trackRevocation(operation: Promise<void>): Promise<void> {
+    this.pendingRevocation = operation.catch(() => undefined);
+    return operation;
+  }
+
+  private async handleUnauthorized(token: string): Promise<void> {
+    // Another request's 401 can overtake the reply that carries the token's replacement.
+    await this.pendingRevocation;
+    if (this.session?.token !== token) return;
+
     void this.discardSession();
     this.rejectionListeners.forEach((listener) => listener());
   }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import AuthLayout from '@/app/(auth)/_layout';
 import { Button } from '@/lib/components/Button';
@@ -6,6 +7,7 @@ import { createErrorReply, FakeServer } from '@/lib/testing/fake-server';
 import { renderApp } from '@/lib/testing/render-app';
 import { buildUser } from '@/lib/testing/session';
 
+import { ResetCodeScreen } from './ResetCodeScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
@@ -38,6 +40,7 @@ async function pressGuardedButton(user?: User) {
       '(auth)/sign-in': SignInScreen,
       '(auth)/sign-up': SignUpScreen,
       '(auth)/reset-password': ResetPasswordScreen,
+      '(auth)/reset-code': ResetCodeScreen,
     },
   });
   await pressButton('Guardar');
@@ -222,6 +225,23 @@ describe('password reset', () => {
       code: '012345',
       password: 'a newer password',
     });
+  });
+
+  it("returns from the code to the typed email on the system's back action", async () => {
+    await openCodeStep();
+
+    act(() => router.back());
+
+    expect(screen.getByText('Recupera tu acceso')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Correo')).toHaveDisplayValue('ana@example.com');
+  });
+
+  it('asks for the email when a link opens the code step without one', async () => {
+    await pressGuardedButton();
+
+    act(() => router.push('/reset-code'));
+
+    expect(await screen.findByText('Recupera tu acceso')).toBeOnTheScreen();
   });
 
   it('requests another code', async () => {

@@ -2,7 +2,13 @@ import { AxiosError, type AxiosInstance, create as createAxios, isAxiosError } f
 
 import type { Transport } from '@/lib/services/transport/transport';
 
-import { ApiError, createNetworkError, createResponseError, createTimeoutError } from './api-error';
+import {
+  ApiError,
+  createNetworkError,
+  createResponseError,
+  createTimeoutError,
+  isUnauthorized,
+} from './api-error';
 import type { ApiUrl, HttpMethod, RequestParameters, ResponseBody } from './api-types';
 import { readEventStream, REQUEST_TIMEOUT_MS } from './event-stream';
 
@@ -150,7 +156,7 @@ export class ApiClient {
 
   private reportUnauthorized(error: ApiError, requestToken: string | undefined): void {
     // A late 401 for an earlier session's token must not end the current session.
-    if (error.status === 401 && requestToken === this.credentials?.token) {
+    if (isUnauthorized(error) && requestToken === this.credentials?.token) {
       this.credentials?.onUnauthorized();
     }
   }

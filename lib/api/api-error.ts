@@ -81,6 +81,10 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** Returns the Spanish sentence to show for any error. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.userMessage : getDefaultMessage();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
-import { defineSetting, useSetting } from '@/lib/storage/settings';
+import { defineSetting, useSetting, useSettingAccessor } from '@/lib/storage/settings';
 
 export const consentSetting = defineSetting('aiConsentUserIds', v.array(v.string()), []);
 
@@ -32,4 +32,9 @@ export function useAiConsent(userId: string) {
     acceptConsent,
     declineConsent: () => setPendingAction(null),
   };
+}
+
+export function useDeleteAiConsent(): (userId: string) => void {
+  const { getValue, setValue } = useSettingAccessor(consentSetting);
+  return (userId) => setValue(getValue().filter((id) => id !== userId));
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { useSession } from '@/lib/account/use-session';
-import { defineSetting, useSetting } from '@/lib/storage/settings';
+import { defineSetting, useSetting, useSettingAccessor } from '@/lib/storage/settings';
 
 import { useProgressQuery } from './course-queries';
 
@@ -43,4 +43,9 @@ export function useLessonProgress(): LessonProgress {
         { userId, lessonId, completed, updatedAt: new Date().toISOString() },
       ]),
   };
+}
+
+export function useDeletePendingProgress(): (userId: string) => void {
+  const { getValue, setValue } = useSettingAccessor(pendingProgressSetting);
+  return (userId) => setValue(getValue().filter((change) => change.userId !== userId));
 }

@@ -2,44 +2,54 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import * as v from 'valibot';
 
+import { ExistingPasswordField } from '@/lib/account/forms/credential-fields';
 import { existingPasswordSchema } from '@/lib/account/forms/field-schemas';
 import { ForgotPasswordLink } from '@/lib/account/forms/ForgotPasswordLink';
 import { FormScreen } from '@/lib/account/forms/FormScreen';
-import { existingPasswordInputProps } from '@/lib/account/forms/input-props';
 import { useAccountForm } from '@/lib/account/forms/use-account-form';
 import { useSessionStore } from '@/lib/account/SessionProvider';
-import { SignedOutScreen } from '@/lib/account/SignedOutScreen';
-import { useSession } from '@/lib/account/use-session';
-import { useApi } from '@/lib/api/DataProvider';
+import { SignedInOnly } from '@/lib/account/SignedInOnly';
+import type { User } from '@/lib/account/stored-user';
+import { useDeleteAiConsent } from '@/lib/assistant/use-ai-consent';
 import { findSubscriptionStore } from '@/lib/billing/entitlement-labels';
 import { useEntitlementQuery } from '@/lib/billing/entitlement-query';
-import { FormTextField } from '@/lib/components/FormTextField';
 import { navigateBack } from '@/lib/components/navigate-back';
 import { Notice } from '@/lib/components/Notice';
 import { useSnackbar } from '@/lib/components/Snackbar';
 import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
+import { useDeletePendingProgress } from '@/lib/course/progress';
 
 const schema = v.object({ password: existingPasswordSchema });
 
 export function DeleteAccountScreen() {
   const { t } = useLingui();
-  const api = useApi();
+  return (
+    <SignedInOnly message={t`Inicia sesión para eliminar tu cuenta.`}>
+      {(user) => <DeleteAccountForm user={user} />}
+    </SignedInOnly>
+  );
+}
+
+function DeleteAccountForm({ user }: { user: User }) {
+  const { t } = useLingui();
   const store = useSessionStore();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const { user } = useSession();
+  const deleteAiConsent = useDeleteAiConsent();
+  const deletePendingProgress = useDeletePendingProgress();
   const form = useAccountForm({
     schema,
     defaultValues: { password: '' },
-    onSubmit: async (body) => {
-      await api.delete('/me', { body });
-      if (navigation.isFocused()) navigateBack();
-      await store.discardSession();
+    onSubmit: async ({ password }) => {
+      await store.deleteAccount(password);
+      // These two settings outlast a sign-out.
+      deleteAiConsent(user.id);
+      deletePendingProgress(user.id);
       showSnackbar(t`Eliminamos tu cuenta y tus datos.`);
+      if (navigation.isFocused()) navigateBack();
     },
   });
 
-  if (!user) return <SignedOutScreen message={t`Inicia sesión para eliminar tu cuenta.`} />;
   return (
     <FormScreen
       title={t`Elimina tu cuenta`}
@@ -50,12 +60,10 @@ export function DeleteAccountScreen() {
     >
       <SubscriptionWarning />
       {/* The return key only closes the keyboard: deleting takes a press of the button. */}
-      <FormTextField
+      <ExistingPasswordField
         control={form.control}
         name="password"
-        label={t`Contraseña`}
         hint={t`Escríbela para confirmar que eres tú.`}
-        {...existingPasswordInputProps}
       />
       <ForgotPasswordLink getEmail={() => user.email} />
     </FormScreen>

@@ -14,10 +14,7 @@ const LOGO_SIZE = 48;
 // On a shorter phone the logo would push the last field's error out of view.
 const LOGO_MIN_WINDOW_HEIGHT = 640;
 
-interface FormScreenProps extends Pick<
-  ComponentProps<typeof StackHeader>,
-  'dismissIcon' | 'onDismiss'
-> {
+interface FormScreenProps extends Pick<ComponentProps<typeof StackHeader>, 'dismissIcon'> {
   title: string;
   subtitle: string;
   showLogo?: boolean;
@@ -37,14 +34,14 @@ export function FormScreen({
   form,
   submitLabel,
   isDestructive = false,
+  dismissIcon,
   children,
-  ...headerProps
 }: FormScreenProps) {
   const { height } = useWindowDimensions();
   const header = (
     <>
       <StackHeader
-        {...headerProps}
+        dismissIcon={dismissIcon}
         actions={headerAction && <Button compact variant="text" {...headerAction} />}
       />
       <OfflineBanner />

@@ -1,0 +1,1 @@
+export { ResetCodeScreen as default } from '@/lib/account/ResetCodeScreen';
