@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { useLastUserId } from '@/lib/account/use-last-user-id';
 import { useSession } from '@/lib/account/use-session';
 import { DiscardChangesDialog } from '@/lib/components/DiscardChangesDialog';
 
@@ -10,6 +11,11 @@ import { SignedOutScreen } from './SignedOutScreen';
 import type { ChatParams } from './use-chat';
 
 export function AssistantScreen() {
+  return <Assistant key={useLastUserId()} />;
+}
+
+/** Holds the draft above the chat, so that it outlasts the end of the session. */
+function Assistant() {
   const { t } = useLingui();
   const { user } = useSession();
   const navigation = useNavigation<{ setParams: (params: ChatParams) => void }>();
@@ -23,18 +29,20 @@ export function AssistantScreen() {
     setResetCount((count) => count + 1);
   }, [navigation]);
 
-  if (!user) return <SignedOutScreen title={t`Asistente`} />;
-
   return (
     <>
-      <Chat
-        key={[resetCount, params.conversationId, params.articleId, params.eventId].join()}
-        userId={user.id}
-        params={params}
-        draft={draft}
-        onChangeDraft={setDraft}
-        onNewConversation={startNewConversation}
-      />
+      {user ? (
+        <Chat
+          key={[resetCount, params.conversationId, params.articleId, params.eventId].join()}
+          userId={user.id}
+          params={params}
+          draft={draft}
+          onChangeDraft={setDraft}
+          onNewConversation={startNewConversation}
+        />
+      ) : (
+        <SignedOutScreen title={t`Asistente`} />
+      )}
       <DiscardChangesDialog hasChanges={draft.trim() !== ''} />
     </>
   );

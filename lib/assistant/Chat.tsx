@@ -21,6 +21,7 @@ import { ArticleAttachment, EventAttachment } from './AttachmentCard';
 import { ChatSkeleton } from './ChatSkeleton';
 import { ChatWelcome } from './ChatWelcome';
 import { Composer } from './Composer';
+import type { Rejection } from './exchange';
 import { ExchangeList } from './ExchangeList';
 import { ExchangeRow } from './ExchangeRow';
 import { LimitNotice } from './LimitNotice';
@@ -61,9 +62,11 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
   const limitNotice = isLimitReached && !chat.isAnswering ? <LimitNotice quota={quota} /> : null;
   const glossaryAction = { label: t`Abrir el glosario`, onPress: () => router.push('/glossary') };
 
-  function restoreQuestion(question: string) {
+  function restoreQuestion(question: string, rejection: Rejection) {
     onChangeDraft((currentDraft) => `${question}\n${currentDraft}`.trim());
-    showSnackbar(t`Esa conversación se eliminó. Envía tu pregunta de nuevo.`);
+    if (rejection === 'conversationDeleted') {
+      showSnackbar(t`Esa conversación se eliminó. Envía tu pregunta de nuevo.`);
+    }
   }
 
   function sendDraft(question: string) {

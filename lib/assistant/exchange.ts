@@ -2,6 +2,8 @@ import type { Schemas } from '@/lib/api/api-types';
 
 import { StreamedText } from './streamed-text';
 
+export type Rejection = 'conversationDeleted' | 'sessionEnded';
+
 export type Answer =
   | { status: 'streaming'; streamedText: StreamedText }
   | { status: 'done'; id: string; text: string }
@@ -9,7 +11,8 @@ export type Answer =
       status: 'failed';
       errorMessage?: string;
       requiresNewQuestion?: boolean;
-      isConversationDeleted?: boolean;
+      /** Set when the server stored no question and this chat is about to close. */
+      rejection?: Rejection;
     };
 
 /** A question and its answer. The id is the question's. */

@@ -1,8 +1,8 @@
 import type { ApiClient } from '@/lib/api/api-client';
-import { getErrorMessage, hasErrorCode } from '@/lib/api/api-error';
+import { getErrorMessage, hasErrorCode, isUnauthorized } from '@/lib/api/api-error';
 import type { Schemas } from '@/lib/api/api-types';
 
-import type { Answer } from './exchange';
+import type { Answer, Rejection } from './exchange';
 import type { StreamedText } from './streamed-text';
 
 interface AnswerRequest {
@@ -44,8 +44,13 @@ export async function requestAnswer(
       status: 'failed',
       errorMessage: getErrorMessage(error),
       requiresNewQuestion: hasErrorCode(error, 'retry_limit_reached'),
-      isConversationDeleted: hasErrorCode(error, 'conversation_not_found'),
+      rejection: findRejection(error),
     };
   }
   return finalAnswer ?? { status: 'failed' };
+}
+
+function findRejection(error: unknown): Rejection | undefined {
+  if (isUnauthorized(error)) return 'sessionEnded';
+  return hasErrorCode(error, 'conversation_not_found') ? 'conversationDeleted' : undefined;
 }

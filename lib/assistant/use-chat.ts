@@ -7,7 +7,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useApi } from '@/lib/api/DataProvider';
 
 import { invalidateAssistantQueries, useConversationQuery } from './assistant-queries';
-import { createExchanges, type Exchange, mergeExchanges } from './exchange';
+import { createExchanges, type Exchange, mergeExchanges, type Rejection } from './exchange';
 import { requestAnswer } from './request-answer';
 import { StreamedText } from './streamed-text';
 
@@ -23,7 +23,7 @@ export type ChatParams = {
  */
 export function useChat(
   params: ChatParams,
-  onSendToDeletedConversation: (question: string) => void,
+  onRejected: (question: string, rejection: Rejection) => void,
 ) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -50,9 +50,7 @@ export function useChat(
     const body = { ...target, text: question, clientMessageId: id };
     const answer = await requestAnswer(api, { body, streamedText, onStart: setConversationId });
     setAnswer(answer);
-    if (answer.status === 'failed' && answer.isConversationDeleted) {
-      onSendToDeletedConversation(question);
-    }
+    if (answer.status === 'failed' && answer.rejection) onRejected(question, answer.rejection);
     AccessibilityInfo.announceForAccessibility(
       answer.status === 'done' ? t`Respuesta lista` : t`La respuesta se interrumpió.`,
     );

@@ -6,7 +6,8 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { getErrorMessage } from '@/lib/api/api-error';
+import { useLastUserId } from '@/lib/account/use-last-user-id';
+import { getErrorMessage, isUnauthorized } from '@/lib/api/api-error';
 import { fieldLimits } from '@/lib/api/limits';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { MembersOnly } from '@/lib/billing/MembersOnly';
@@ -25,14 +26,10 @@ import { useCreateTicket } from './ticket-queries';
 const LIMITS = fieldLimits.TicketCreate;
 
 export function NewTicketScreen() {
-  const { t } = useLingui();
-  return (
-    <MembersOnly title={t`Soporte`}>
-      <TicketForm />
-    </MembersOnly>
-  );
+  return <TicketForm key={useLastUserId()} />;
 }
 
+/** Holds the draft above the lock, so that it outlasts the end of the session or of Premium. */
 function TicketForm() {
   const { t } = useLingui();
   const isOnline = useIsOnline();
@@ -79,7 +76,10 @@ function TicketForm() {
   );
   const footer = (
     <>
-      {creation.error && <Notice tone="error" message={getErrorMessage(creation.error)} />}
+      {/* After a 401 the form only shows again with a new session. */}
+      {creation.error && !isUnauthorized(creation.error) && (
+        <Notice tone="error" message={getErrorMessage(creation.error)} />
+      )}
       <Button
         label={t`Enviar`}
         disabled={!isOnline}
@@ -89,25 +89,29 @@ function TicketForm() {
     </>
   );
   return (
-    <ScrollScreen header={header} footer={footer}>
-      <FormTextField
-        control={form.control}
-        name="subject"
-        label={t`Asunto`}
-        maxLength={LIMITS.subject.maxLength}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('message')}
-      />
-      <FormTextField
-        control={form.control}
-        name="message"
-        label={t`Mensaje`}
-        hint={t`No incluyas contraseñas ni datos de pago.`}
-        counter={`${messageLength}/${maxLength}`}
-        multiline
-      />
+    <>
+      <MembersOnly title={t`Soporte`}>
+        <ScrollScreen header={header} footer={footer}>
+          <FormTextField
+            control={form.control}
+            name="subject"
+            label={t`Asunto`}
+            maxLength={LIMITS.subject.maxLength}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('message')}
+          />
+          <FormTextField
+            control={form.control}
+            name="message"
+            label={t`Mensaje`}
+            hint={t`No incluyas contraseñas ni datos de pago.`}
+            counter={`${messageLength}/${maxLength}`}
+            multiline
+          />
+        </ScrollScreen>
+      </MembersOnly>
       <DiscardChangesDialog hasChanges={form.formState.isDirty && !creation.isSuccess} />
-    </ScrollScreen>
+    </>
   );
 }
