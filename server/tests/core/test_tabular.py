@@ -2,12 +2,20 @@ import csv
 import io
 
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from garita.core.tabular import FileFormatError, Row, read_rows
 
 CELLS = st.sampled_from(["CPI m/m", "1,5", "2.95T", 'Fed "Beige" Book', "inflación", "a;b"])
+ROWS = st.lists(st.lists(CELLS, min_size=4, max_size=4), min_size=1, max_size=5)
+DELIMITERS = st.sampled_from(["\t", ";", ","])
+
+
+def write_rows(rows, delimiter):
+    output = io.StringIO()
+    csv.writer(output, delimiter=delimiter).writerows(rows)
+    return output.getvalue().encode()
 
 
 def read_cells(content, min_column_count=3):
@@ -26,6 +34,19 @@ def test_read_rows_decodes_supported_encodings(encoding):
 
 def test_read_rows_prefers_semicolons_to_decimal_commas():
     assert read_cells(b"1,5;2,5;3,5\n") == [["1,5", "2,5", "3,5"]]
+
+
+def test_read_rows_refuses_a_file_that_splits_on_two_delimiters():
+    with pytest.raises(FileFormatError, match="delimiter is ambiguous"):
+        read_cells(b"x,a;b,a;b\n")
+
+
+def test_read_rows_ignores_delimiters_inside_quotes():
+    assert read_cells(b'"a;b","c;d",e\n') == [["a;b", "c;d", "e"]]
+
+
+def test_read_rows_prefers_semicolons_under_a_title_with_commas():
+    assert read_cells(b"Oro, H1, 2024\n1,5;2,5;3,5\n4,5;5,5;6,5\n")[1] == ["1,5", "2,5", "3,5"]
 
 
 def test_read_rows_ignores_the_delimiter_of_a_title_row():
@@ -72,18 +93,19 @@ def test_read_rows_leaves_the_file_open():
     assert not file.closed
 
 
-@given(
-    rows=st.lists(
-        st.lists(CELLS, min_size=4, max_size=4),
-        min_size=1,
-        max_size=5,
-    ),
-    delimiter=st.sampled_from(["\t", ";", ","]),
-)
-def test_read_rows_returns_the_rows_that_csv_writer_wrote(rows, delimiter):
-    # Without a header, "x,a;b,a;b,a;b" has four cells under either delimiter.
-    table = [["Title", "Country", "Forecast", "Previous"], *rows]
-    output = io.StringIO()
-    csv.writer(output, delimiter=delimiter).writerows(table)
+@given(rows=ROWS, delimiter=DELIMITERS)
+@example(rows=[["x", "a;b", "a;b", "a;b"]], delimiter=",")
+def test_read_rows_returns_the_written_rows_or_reports_an_ambiguous_delimiter(rows, delimiter):
+    try:
+        result = read_cells(write_rows(rows, delimiter), min_column_count=4)
+    except FileFormatError as error:
+        result = error.detail
 
-    assert read_cells(output.getvalue().encode(), min_column_count=4) == table
+    assert result == rows or result.startswith("the delimiter is ambiguous")
+
+
+@given(rows=ROWS, delimiter=DELIMITERS)
+def test_read_rows_returns_the_written_rows_under_a_header(rows, delimiter):
+    table = [["Title", "Country", "Forecast", "Previous"], *rows]
+
+    assert read_cells(write_rows(table, delimiter), min_column_count=4) == table

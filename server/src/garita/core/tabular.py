@@ -3,6 +3,8 @@
 import csv
 import io
 import itertools
+import re
+from collections import Counter
 from collections.abc import Iterable, Iterator
 from typing import BinaryIO, NamedTuple
 
@@ -10,11 +12,11 @@ import charset_normalizer
 
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "cp1252"]
 ENCODING_SAMPLE_BYTES = 1024 * 1024
-# In order of preference: a semicolon file with decimal commas also splits on commas.
-DELIMITERS = ["\t", ";", ","]
 DELIMITER_SAMPLE_LINES = 50
 MAX_LINE_LENGTH = 1024 * 1024
 BYTE_ORDER_MARK = "\ufeff"
+QUOTED_TEXT_PATTERN = re.compile(r'"[^"]*"')
+NUMBER_COMMA_PATTERN = re.compile(r"(?<=\d),(?=\d)")
 
 
 class FileFormatError(Exception):
@@ -60,20 +62,13 @@ def read_lines(file: BinaryIO) -> Iterator[str]:
 def parse_rows(lines: Iterable[str], min_column_count: int) -> Iterator[Row]:
     """Yield the rows of `lines` that are not blank, with their cells stripped.
 
-    The delimiter is the one that splits the most leading lines into at least `min_column_count`
-    cells. Title and header rows are yielded too, since only the caller can recognize them.
+    Title and header rows are yielded too, since only the caller can recognize them.
     """
     remaining_lines = iter(lines)
     sample_lines = list(itertools.islice(remaining_lines, DELIMITER_SAMPLE_LINES))
-    delimiter = max(
-        DELIMITERS,
-        key=lambda candidate: sum(
-            line.count(candidate) + 1 >= min_column_count for line in sample_lines
-        ),
-    )
     reader = csv.reader(
         itertools.chain(sample_lines, remaining_lines),
-        delimiter=delimiter,
+        delimiter=_detect_delimiter(sample_lines, min_column_count),
         skipinitialspace=True,
         strict=True,
     )
@@ -95,6 +90,36 @@ def parse_rows(lines: Iterable[str], min_column_count: int) -> Iterator[Row]:
 def read_rows(file: BinaryIO, min_column_count: int) -> Iterator[Row]:
     """Yield the rows of a seekable `file` that are not blank, in bounded memory."""
     return parse_rows(read_lines(file), min_column_count)
+
+
+def _detect_delimiter(lines: list[str], min_column_count: int) -> str:
+    """Return the delimiter that splits the most `lines` into at least `min_column_count` cells."""
+    line_counts = Counter(
+        delimiter for line in lines for delimiter in _list_line_delimiters(line, min_column_count)
+    )
+    max_count = max(line_counts.values(), default=0)
+    delimiters = [delimiter for delimiter, count in line_counts.items() if count == max_count]
+    if len(delimiters) > 1:
+        raise FileFormatError(
+            f"the delimiter is ambiguous: as many rows split on {delimiters[0]!r} as on "
+            f"{delimiters[1]!r}; add a header row",
+            "No sabemos qué carácter separa las columnas. Añade una fila de encabezados.",
+        )
+    # Without any, every row is too short, which the caller reports.
+    return delimiters[0] if delimiters else "\t"
+
+
+def _list_line_delimiters(line: str, min_column_count: int) -> list[str]:
+    """Return the delimiters that `line` may have been written with."""
+    unquoted_text = QUOTED_TEXT_PATTERN.sub('""', line)
+    min_count = min_column_count - 1
+    if unquoted_text.count("\t") >= min_count:
+        return ["\t"]
+    if unquoted_text.count(";") >= min_count:
+        # Among semicolons, a comma between digits is part of a number.
+        comma_count = NUMBER_COMMA_PATTERN.sub("", unquoted_text).count(",")
+        return [";", ","] if comma_count >= min_count else [";"]
+    return [","] if unquoted_text.count(",") >= min_count else []
 
 
 def _create_not_text_error() -> FileFormatError:
