@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 import time_machine
 
-from garita.calendar.editing import EventDetails, cancel_event, update_event
+from garita.calendar.editing import EventDetails, cancel_event, restore_event, update_event
 from garita.calendar.models import EventStatus
 from garita.calendar.reminders.service import notify_event_cancelled
 from garita.calendar.schedule import EventTiming, Schedule
@@ -205,3 +205,21 @@ async def test_cancellation_notice_reaches_the_owner_of_a_reminder(
 
     [push] = services.push_gateway.sent_pushes
     assert push.notification.title == "IPC de EE. UU.: evento cancelado"
+
+
+async def test_restored_event_pushes_its_time_to_the_owner_of_a_reminder(
+    client, session, worker, services, user, headers, event
+):
+    await create_device(session, user=user)
+    await add_reminders(client, headers, event.id)
+    await cancel_event(session, event.id, "editor")
+
+    await restore_event(session, event.id, "editor")
+    await session.commit()
+    await worker.drain_outbox()
+
+    notification = services.push_gateway.sent_pushes[-1].notification
+    assert (notification.title, normalize_spaces(notification.body)) == (
+        "IPC de EE. UU.: evento restablecido",
+        "Vuelve al calendario: miércoles 13 de enero, 9:30 a. m.",
+    )

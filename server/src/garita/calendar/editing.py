@@ -16,7 +16,11 @@ from garita.calendar.models import (
     EventStatus,
     Indicator,
 )
-from garita.calendar.reminders.service import notify_event_cancelled, notify_event_moved
+from garita.calendar.reminders.service import (
+    notify_event_cancelled,
+    notify_event_moved,
+    notify_event_restored,
+)
 from garita.calendar.schedule import Schedule, format_schedule, get_source_week
 from garita.calendar.service import lock_events
 from garita.calendar.updates import publish_calendar_change
@@ -151,6 +155,7 @@ async def restore_event(session: AsyncSession, event_id: UUID, author: str) -> N
     if event.status == EventStatus.CANCELLED:
         event.status = EventStatus.SCHEDULED
         record_change(session, event, ChangeKind.RESTORED, author)
+        await notify_event_restored(session, event)
         await publish_calendar_change(session)
 
 

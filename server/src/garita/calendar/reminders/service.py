@@ -82,6 +82,15 @@ async def notify_event_cancelled(session: AsyncSession, event: EconomicEvent) ->
         await enqueue_batches(session, notice, recipients)
 
 
+async def notify_event_restored(session: AsyncSession, event: EconomicEvent) -> None:
+    """Replace the cancellation notice. Opening the app schedules the reminder again."""
+    for time_zone, recipients in (await _group_devices_by_zone(session, event)).items():
+        body = _describe_restored_time(event, ZoneInfo(time_zone))
+        await enqueue_batches(
+            session, _build_notice(event, "evento restablecido", body), recipients
+        )
+
+
 def _build_retention_condition() -> ColumnElement[bool]:
     return EconomicEvent.datetime_utc > get_current_time() - PAST_EVENT_RETENTION
 
@@ -105,8 +114,17 @@ async def _group_devices_by_zone(
 def _describe_new_time(event: EconomicEvent, time_zone: ZoneInfo) -> str:
     if event.timing != EventTiming.EXACT:
         return "Ya no tiene una hora confirmada."
-    pattern = "EEEE d 'de' MMMM, h:mm a"
-    return f"Nueva hora: {format_datetime(event.datetime_utc, pattern, time_zone, 'es_PR')}"
+    return f"Nueva hora: {_format_local_time(event, time_zone)}"
+
+
+def _describe_restored_time(event: EconomicEvent, time_zone: ZoneInfo) -> str:
+    if event.timing != EventTiming.EXACT:
+        return "Vuelve al calendario, sin una hora confirmada."
+    return f"Vuelve al calendario: {_format_local_time(event, time_zone)}"
+
+
+def _format_local_time(event: EconomicEvent, time_zone: ZoneInfo) -> str:
+    return format_datetime(event.datetime_utc, "EEEE d 'de' MMMM, h:mm a", time_zone, "es_PR")
 
 
 def _build_notice(event: EconomicEvent, change: str, body: str) -> PushNotification:
