@@ -8,6 +8,7 @@ from garita.accounts import jobs as accounts_jobs
 from garita.alerts import jobs as alerts_jobs
 from garita.articles import jobs as articles_jobs
 from garita.assistant import jobs as assistant_jobs
+from garita.calendar import jobs as calendar_jobs
 from garita.core.jobs import CLEANUP_INTERVAL_SECONDS, Worker
 from garita.core.mail import MAIL_KIND, delete_pending_mail, deliver_mail
 from garita.core.outbox import delete_completed_messages
@@ -31,6 +32,7 @@ def create_worker(settings: Settings, services: Services) -> Worker:
     accounts_jobs.register_jobs(worker)
     alerts_jobs.register_jobs(worker, services.push_gateway)
     articles_jobs.register_jobs(worker)
+    calendar_jobs.register_jobs(worker)
     markets_jobs.register_jobs(worker)
     assistant_jobs.register_jobs(worker)
     course_jobs.register_jobs(worker)

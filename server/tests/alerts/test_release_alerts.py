@@ -5,6 +5,7 @@ import time_machine
 
 from garita.alerts.event_types import EventType
 from garita.calendar.models import EventStatus
+from garita.calendar.release_alerts import MAIN_ROW_TIMEOUT
 from garita.calendar.releases import EventResult, release_events, retract_release
 from garita.calendar.schedule import EventTiming
 from tests.factories.accounts import create_api_key_headers
@@ -16,8 +17,8 @@ RELEASE_TIME = datetime(2027, 1, 13, 13, 30, tzinfo=UTC)
 
 @pytest.fixture(autouse=True)
 def fixed_clock():
-    with time_machine.travel(RELEASE_TIME, tick=False):
-        yield
+    with time_machine.travel(RELEASE_TIME, tick=False) as clock:
+        yield clock
 
 
 @pytest.fixture
@@ -34,6 +35,22 @@ def release(session, worker):
         await worker.drain_outbox()
 
     return release
+
+
+@pytest.fixture
+def reach_timeout(fixed_clock, worker):
+    async def reach_timeout():
+        fixed_clock.shift(MAIN_ROW_TIMEOUT)
+        await worker.drain_outbox()
+
+    return reach_timeout
+
+
+@pytest.fixture
+async def main_row(session):
+    """An unreleased row of importance 3, and a device that takes every importance."""
+    await create_device(session, token="all", preferences={"min_importance": 1})
+    return await create_event(session)
 
 
 def list_targets(pushes):
@@ -140,6 +157,88 @@ async def test_cancelled_main_row_does_not_withhold_the_alert(session, release, 
     await create_event(session, status=EventStatus.CANCELLED)
 
     await release(await create_event(session, importance=1))
+
+    assert len(pushes) == 1
+
+
+async def test_minor_row_alerts_when_the_main_row_stays_unreleased(
+    session, main_row, release, reach_timeout, pushes
+):
+    await create_device(session, token="high")
+    minor = await create_event(session, importance=1)
+    await release(minor)
+
+    await reach_timeout()
+
+    assert list_targets(pushes) == [("all", str(minor.id))]
+
+
+async def test_minor_row_never_alerts_once_the_main_row_is_released(
+    session, main_row, release, reach_timeout, pushes
+):
+    await release(await create_event(session, importance=1))
+    await release(main_row)
+
+    await reach_timeout()
+
+    assert list_targets(pushes) == [("all", str(main_row.id))]
+
+
+@pytest.mark.parametrize("importances", [(1, 2), (2, 1), (2, 2)])
+async def test_deferred_rows_send_one_push(
+    session, main_row, release, reach_timeout, pushes, importances
+):
+    for importance in importances:
+        await release(await create_event(session, importance=importance), actual=f"0.{importance}%")
+
+    await reach_timeout()
+
+    assert [push.notification.title for push in pushes] == ["IPC de EE. UU.: 0.2%"]
+
+
+async def test_main_row_released_after_the_timeout_replaces_the_minor_push(
+    session, main_row, release, reach_timeout, pushes
+):
+    await release(await create_event(session, importance=1))
+    await reach_timeout()
+
+    await release(main_row)
+
+    [(_, minor_notification), (_, notification)] = pushes
+    assert notification.target == {"eventId": str(main_row.id)}
+    assert notification.collapse_id == minor_notification.collapse_id
+
+
+async def test_minor_push_does_not_suppress_a_main_row_that_is_added_later(
+    session, release, pushes
+):
+    await create_device(session)
+    await release(await create_event(session, importance=1))
+
+    await release(await create_event(session))
+
+    assert len(pushes) == 1
+
+
+async def test_retracted_minor_row_sends_no_deferred_push(
+    session, main_row, release, reach_timeout, pushes
+):
+    minor = await create_event(session, importance=1)
+    await release(minor)
+    await retract_release(session, minor.id, "editor")
+    await session.commit()
+
+    await reach_timeout()
+
+    assert pushes == []
+
+
+async def test_late_minor_row_alerts_before_it_expires(
+    session, main_row, release, fixed_clock, pushes
+):
+    fixed_clock.shift(timedelta(minutes=29))
+
+    await release(await create_event(session, importance=1, datetime_utc=RELEASE_TIME))
 
     assert len(pushes) == 1
 

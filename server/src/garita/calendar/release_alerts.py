@@ -3,9 +3,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, or_, select
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.alerts.audiences import ReleaseAudience
@@ -14,7 +16,6 @@ from garita.alerts.fan_out import MAX_ALERT_DELAY, enqueue_notification
 from garita.alerts.gateway import PushNotification
 from garita.calendar.figures import Surprise
 from garita.calendar.models import (
-    RELEASED_STATUSES,
     ChangeKind,
     EconomicEvent,
     EventChange,
@@ -22,16 +23,29 @@ from garita.calendar.models import (
     Indicator,
 )
 from garita.calendar.schedule import EventTiming
+from garita.calendar.service import get_event, select_events
 from garita.core.clock import get_current_time
+from garita.core.outbox import enqueue_message
+
+DEFERRED_ALERT_KIND = "deferred_release_alert"
 
 # An all-day or tentative event is stored as noon UTC, and its day ends up to 24 hours later.
 UNTIMED_RELEASE_WINDOW = timedelta(hours=24)
+
+# How long a minor row's alert waits for a more important row of its country, instant and type.
+MAIN_ROW_TIMEOUT = timedelta(minutes=10)
+# The wait ends this long before the alert expires, which leaves time to deliver it.
+DELIVERY_MARGIN = timedelta(minutes=2)
 
 SURPRISE_PHRASES = {
     Surprise.ABOVE: "Por encima del consenso",
     Surprise.BELOW: "Por debajo del consenso",
     Surprise.IN_LINE: "En línea con el consenso",
 }
+
+
+class DeferredAlert(BaseModel):
+    event_id: UUID
 
 
 async def enqueue_release_alerts(session: AsyncSession, events: Sequence[EconomicEvent]) -> None:
@@ -44,10 +58,38 @@ async def enqueue_release_alerts(session: AsyncSession, events: Sequence[Economi
     alerted_types: dict[tuple[str, datetime], list[EventType]] = defaultdict(list)
     for event in sorted(events, key=_get_rank, reverse=True):
         earlier_types = alerted_types[event.country, event.datetime_utc]
-        if event.type in earlier_types or await _has_leading_sibling(session, event, new_event_ids):
+        if event.type in earlier_types:
             continue
-        if await _enqueue_alert(session, event, earlier_types):
+        siblings = await _list_siblings(session, event)
+        if any(
+            sibling.is_released
+            and sibling.id not in new_event_ids
+            and sibling.importance >= event.importance
+            for sibling in siblings
+        ):
+            continue
+        if any(sibling.importance > event.importance for sibling in siblings):
+            await _defer_alert(session, event)
+        elif await _enqueue_alert(session, event, earlier_types):
             earlier_types.append(event.type)
+
+
+async def enqueue_deferred_alert(session: AsyncSession, payload: dict[str, Any]) -> None:
+    """Alert for the leading released row, unless one above the deferred row has been released."""
+    event = await get_event(session, DeferredAlert.model_validate(payload).event_id)
+    siblings = await _list_siblings(session, event)
+    leading_event = next((sibling for sibling in siblings if sibling.is_released), None)
+    if leading_event and leading_event.importance <= event.importance:
+        await _enqueue_alert(session, leading_event, excluded_types=[])
+
+
+async def _defer_alert(session: AsyncSession, event: EconomicEvent) -> None:
+    due_time = min(
+        get_current_time() + MAIN_ROW_TIMEOUT, _calculate_expiry(event) - DELIVERY_MARGIN
+    )
+    await enqueue_message(
+        session, DEFERRED_ALERT_KIND, DeferredAlert(event_id=event.id), available_at=due_time
+    )
 
 
 def _get_rank(event: EconomicEvent) -> tuple[int, bool]:
@@ -75,8 +117,10 @@ async def _enqueue_alert(
         country=event.country,
         excluded_types=excluded_types,
     )
-    # A release that follows a retraction alerts again, and replaces the wrong push on the phone.
-    deduplication_key = f"{release_id}-{await _count_retractions(session, event)}"
+    # A more important row, or a release that follows a retraction, alerts again and replaces the
+    # earlier push on the phone.
+    retraction_count = await _count_retractions(session, event)
+    deduplication_key = f"{release_id}-{event.importance}-{retraction_count}"
     return await enqueue_notification(session, notification, audience, deduplication_key)
 
 
@@ -87,40 +131,29 @@ def _calculate_expiry(event: EconomicEvent) -> datetime:
     return min(latest_release_time, get_current_time()) + MAX_ALERT_DELAY
 
 
-def _select_sibling_ids(event: EconomicEvent) -> Select[UUID]:
-    """Select the events that share one push with event: those of its country, instant and type."""
-    return (
-        select(EconomicEvent.id)
-        .join(Indicator)
-        .where(
-            EconomicEvent.datetime_utc == event.datetime_utc,
-            Indicator.country == event.country,
-            Indicator.type == event.type,
-        )
+def _build_sibling_condition(event: EconomicEvent) -> ColumnElement[bool]:
+    """Match the events that share one push with event: those of its country, instant and type."""
+    return and_(
+        EconomicEvent.datetime_utc == event.datetime_utc,
+        Indicator.country == event.country,
+        Indicator.type == event.type,
     )
 
 
-async def _has_leading_sibling(
-    session: AsyncSession, event: EconomicEvent, new_event_ids: list[UUID]
-) -> bool:
-    """Return whether a sibling is more important, or as important and released earlier."""
-    is_released_earlier = and_(
-        EconomicEvent.status.in_(RELEASED_STATUSES), EconomicEvent.id.not_in(new_event_ids)
+async def _list_siblings(session: AsyncSession, event: EconomicEvent) -> list[EconomicEvent]:
+    """Return event and its siblings, the leading row first and cancelled ones excluded."""
+    statement = select_events().where(
+        _build_sibling_condition(event), EconomicEvent.status != EventStatus.CANCELLED
     )
-    statement = _select_sibling_ids(event).where(
-        EconomicEvent.status != EventStatus.CANCELLED,
-        or_(
-            EconomicEvent.importance > event.importance,
-            and_(EconomicEvent.importance == event.importance, is_released_earlier),
-        ),
-    )
-    return await session.scalar(statement.limit(1)) is not None
+    return list(await session.scalars(statement))
 
 
 async def _count_retractions(session: AsyncSession, event: EconomicEvent) -> int:
-    statement = select(func.count()).where(
-        EventChange.kind == ChangeKind.RETRACTED,
-        EventChange.event_id.in_(_select_sibling_ids(event)),
+    statement = (
+        select(func.count())
+        .join_from(EventChange, EconomicEvent)
+        .join(Indicator)
+        .where(EventChange.kind == ChangeKind.RETRACTED, _build_sibling_condition(event))
     )
     return (await session.execute(statement)).scalar_one()
 

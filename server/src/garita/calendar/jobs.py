@@ -1,0 +1,6 @@
+from garita.calendar.release_alerts import DEFERRED_ALERT_KIND, enqueue_deferred_alert
+from garita.core.jobs import Worker
+
+
+def register_jobs(worker: Worker) -> None:
+    worker.add_outbox_consumer(DEFERRED_ALERT_KIND, enqueue_deferred_alert)
