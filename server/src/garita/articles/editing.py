@@ -1,6 +1,5 @@
 """Every write to an article: saving, scheduling, publishing and deleting."""
 
-from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
@@ -14,7 +13,6 @@ from garita.alerts.briefings import enqueue_briefing_notice
 from garita.articles.body import calculate_reading_minutes
 from garita.articles.content import ArticleContent, clean_content, find_content_errors
 from garita.articles.models import Article, ArticleKind, ArticleLevel, ArticleStatus
-from garita.articles.search import fetch_article_page
 from garita.articles.service import ARTICLES_TOPIC, ArticleNotFoundError
 from garita.articles.updates import ArticlesUpdate
 from garita.core.clock import get_current_time
@@ -31,23 +29,6 @@ BRIEFING_KINDS = {ArticleKind.PREMARKET, ArticleKind.CLOSE}
 class StaleArticleError(ConflictError):
     code = "stale_article"
     message = "Este artículo cambió mientras lo editabas, así que no guardamos tu versión."
-
-
-async def list_articles(
-    session: AsyncSession,
-    *,
-    status: ArticleStatus | None,
-    query: str | None,
-    cursor: str | None,
-    limit: int,
-) -> tuple[Sequence[Article], str | None]:
-    """Return a page of articles in any status, last saved first, and the next cursor."""
-    statement = select(Article)
-    if status is not None:
-        statement = statement.where(Article.status == status)
-    return await fetch_article_page(
-        session, statement, query=query, time_column=Article.updated_at, cursor=cursor, limit=limit
-    )
 
 
 async def get_article(session: AsyncSession, article_id: UUID) -> Article:

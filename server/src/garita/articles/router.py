@@ -33,8 +33,14 @@ async def list_articles(
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[ArticlePreview]:
-    articles, next_cursor = await service.list_published_articles(
-        session, category=category, kind=kind, query=query, cursor=cursor, limit=limit
+    articles, next_cursor = await service.list_articles(
+        session,
+        service.ArticleList.FEED,
+        category=category,
+        kind=kind,
+        query=query,
+        cursor=cursor,
+        limit=limit,
     )
     items = [ArticlePreview.model_validate(article) for article in articles]
     return Page(items=items, next_cursor=next_cursor)

@@ -1,6 +1,7 @@
-"""What readers may see of the articles."""
+"""Lists articles, and decides what readers may see of them."""
 
 from collections.abc import Sequence
+from enum import Enum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
@@ -22,32 +23,41 @@ class ArticleNotFoundError(NotFoundError):
     message = "Este artículo ya no está disponible."
 
 
+class ArticleList(Enum):
+    FEED = auto()
+    """The published articles, newest first."""
+    CONSOLE = auto()
+    """The articles in any status, last saved first."""
+
+
 def create_published_condition() -> ColumnElement[bool]:
     return and_(
         Article.status == ArticleStatus.PUBLISHED, Article.published_at <= get_current_time()
     )
 
 
-async def list_published_articles(
+async def list_articles(
     session: AsyncSession,
+    article_list: ArticleList,
     *,
-    category: ArticleCategory | None,
-    kind: ArticleKind | None,
+    status: ArticleStatus | None = None,
+    category: ArticleCategory | None = None,
+    kind: ArticleKind | None = None,
     query: str | None,
     cursor: str | None,
     limit: int,
 ) -> tuple[Sequence[Article], str | None]:
-    """Return a page of articles without their bodies, newest first, and the next cursor."""
-    statement = select(Article).where(create_published_condition())
-    if category is not None:
-        statement = statement.where(Article.category == category)
-    if kind is not None:
-        statement = statement.where(Article.kind == kind)
+    """Return a page of articles without their bodies, and the next cursor."""
+    filters = {"status": status, "category": category, "kind": kind}
+    statement = select(Article).filter_by(
+        **{name: value for name, value in filters.items() if value is not None}
+    )
+    is_feed = article_list is ArticleList.FEED
     return await fetch_article_page(
         session,
-        statement,
+        statement.where(create_published_condition()) if is_feed else statement,
         query=query,
-        time_column=Article.published_at,
+        time_column=Article.published_at if is_feed else Article.updated_at,
         cursor=cursor,
         limit=limit,
     )

@@ -6,7 +6,7 @@ from sqladmin.flash import Flash
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
-from garita.articles import editing, labels
+from garita.articles import editing, labels, service
 from garita.articles.body import calculate_reading_minutes
 from garita.articles.content import clean_content
 from garita.articles.covers import (
@@ -18,7 +18,6 @@ from garita.articles.covers import (
 )
 from garita.articles.models import Article, ArticleStatus
 from garita.articles.search import MAX_QUERY_LENGTH
-from garita.articles.service import ArticleNotFoundError
 from garita.console.articles.forms import ArticleForm, create_edit_form
 from garita.console.context import begin_session, get_console_settings
 from garita.console.sections import ConsolePage, ConsoleSection
@@ -47,8 +46,9 @@ class ArticlesView(ConsolePage):
         parameters = request.query_params
         status = next((item for item in ArticleStatus if item == parameters.get("status")), None)
         async with begin_session(request) as session:
-            articles, next_cursor = await editing.list_articles(
+            articles, next_cursor = await service.list_articles(
                 session,
+                service.ArticleList.CONSOLE,
                 status=status,
                 query=parameters.get("search", "").strip()[:MAX_QUERY_LENGTH],
                 cursor=parameters.get("cursor"),
@@ -69,7 +69,7 @@ class ArticlesView(ConsolePage):
         try:
             async with begin_session(request) as session:
                 article = await editing.get_article(session, request.path_params["article_id"])
-        except ArticleNotFoundError:
+        except service.ArticleNotFoundError:
             if request.method != "POST":
                 raise
             return await self._render_deleted_article_form(request)
