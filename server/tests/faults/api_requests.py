@@ -16,7 +16,7 @@ OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
 EXCLUDED_OPERATIONS = {
     # It never ends, and takes no input.
     "GET /updates/stream",
-    # The fake verifier answers 503. tests/billing sends bad payloads to the real one.
+    # They need the production verifier: tests/billing/test_notification_input.py covers them.
     "POST /billing/notifications/app-store",
     "POST /billing/notifications/play-store",
 }
