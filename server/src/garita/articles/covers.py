@@ -2,7 +2,6 @@
 
 import hashlib
 from collections.abc import Container
-from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
 from io import BytesIO
@@ -13,6 +12,7 @@ from PIL import Image, ImageOps
 
 from garita.core.body_limit import MEGABYTE
 from garita.core.errors import InvalidInputError
+from garita.core.files import delete_old_files
 
 MAX_COVER_BYTES = 10 * MEGABYTE
 MAX_COVER_MEGAPIXELS = 50
@@ -68,13 +68,11 @@ class CoverStore:
         return cover_id
 
     def delete_covers(self, *, excluded_ids: Container[str], saved_before: datetime) -> None:
-        for path in self._directory.glob("*.jpg"):
-            if path.name[:COVER_ID_LENGTH] in excluded_ids:
-                continue
-            # Another worker may be deleting the same file.
-            with suppress(FileNotFoundError):
-                if path.stat().st_mtime < saved_before.timestamp():
-                    path.unlink()
+        paths = self._directory.glob("*.jpg")
+        delete_old_files(
+            (path for path in paths if path.name[:COVER_ID_LENGTH] not in excluded_ids),
+            modified_before=saved_before,
+        )
 
 
 def _decode_image(content: bytes) -> Image.Image:

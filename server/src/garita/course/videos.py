@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from garita.core.body_limit import MEGABYTE
 from garita.core.clock import get_current_time
 from garita.core.errors import InvalidInputError, NotFoundError
+from garita.core.files import delete_old_files
 from garita.core.settings import Settings
 from garita.course.models import Lesson
 
@@ -42,7 +43,7 @@ async def get_lesson_video_path(session: AsyncSession, settings: Settings, video
 
 async def delete_unused_videos(settings: Settings, session: AsyncSession) -> None:
     used_names = {str(video_id) for video_id in await session.scalars(select(Lesson.video_id))}
-    await asyncio.to_thread(_delete_old_files, _get_video_directory(settings), used_names)
+    await asyncio.to_thread(_delete_old_videos, _get_video_directory(settings), used_names)
 
 
 def _get_video_directory(settings: Settings) -> Path:
@@ -61,8 +62,8 @@ def _copy_video(file: BinaryIO, path: Path) -> None:
         shutil.copyfileobj(file, destination)
 
 
-def _delete_old_files(directory: Path, used_names: set[str]) -> None:
-    cutoff_timestamp = (get_current_time() - UNUSED_VIDEO_RETENTION).timestamp()
-    for path in directory.glob("*.mp4"):
-        if path.stem not in used_names and path.stat().st_mtime < cutoff_timestamp:
-            path.unlink(missing_ok=True)
+def _delete_old_videos(directory: Path, used_names: set[str]) -> None:
+    delete_old_files(
+        (path for path in directory.glob("*.mp4") if path.stem not in used_names),
+        modified_before=get_current_time() - UNUSED_VIDEO_RETENTION,
+    )
