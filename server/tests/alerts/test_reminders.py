@@ -6,7 +6,7 @@ import time_machine
 
 from garita.calendar.editing import EventDetails, cancel_event, restore_event, update_event
 from garita.calendar.models import EventStatus
-from garita.calendar.reminders.service import notify_event_cancelled
+from garita.calendar.reminders.notices import notify_event_cancelled
 from garita.calendar.schedule import EventTiming, Schedule
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.alerts import create_device

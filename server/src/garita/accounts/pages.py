@@ -10,7 +10,7 @@ from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse
 
 from garita.accounts import password_reset, service
-from garita.accounts.dependencies import ConfiguredMailer
+from garita.accounts.dependencies import OptionalMailer
 from garita.accounts.legal_pages import get_legal_page
 from garita.accounts.passwords import MIN_PASSWORD_LENGTH
 from garita.core.access import Public
@@ -62,7 +62,7 @@ async def show_reset_code_form() -> HTMLResponse:
 
 @router.post("/account/reset-code")
 async def submit_reset_code_form(
-    database: AppDatabase, mailer: ConfiguredMailer, address: ClientAddress, email: FormText = ""
+    database: AppDatabase, mailer: OptionalMailer, address: ClientAddress, email: FormText = ""
 ) -> HTMLResponse:
     try:
         await password_reset.request_reset_code(

@@ -3,7 +3,7 @@ from fastapi import APIRouter, Depends
 from garita.accounts import pages, password_reset, service
 from garita.accounts.access import CurrentAuthSession, CurrentUser, forbid_caching
 from garita.accounts.auth_sessions import create_session_token, revoke_auth_session
-from garita.accounts.dependencies import ConfiguredMailer
+from garita.accounts.dependencies import OptionalMailer
 from garita.accounts.models import User
 from garita.accounts.schemas import (
     AccountDeletionRequest,
@@ -56,7 +56,7 @@ async def sign_out(auth_session: CurrentAuthSession, session: DatabaseSession) -
 
 @router.post("/auth/reset-code", dependencies=[Public], status_code=204)
 async def request_reset_code(
-    body: ResetCodeRequest, database: AppDatabase, mailer: ConfiguredMailer, address: ClientAddress
+    body: ResetCodeRequest, database: AppDatabase, mailer: OptionalMailer, address: ClientAddress
 ) -> None:
     """Mail a code when the address has an account. The answer is the same when it has none."""
     await password_reset.request_reset_code(

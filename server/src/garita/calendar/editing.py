@@ -16,7 +16,7 @@ from garita.calendar.models import (
     EventStatus,
     Indicator,
 )
-from garita.calendar.reminders.service import (
+from garita.calendar.reminders.notices import (
     notify_event_cancelled,
     notify_event_moved,
     notify_event_restored,

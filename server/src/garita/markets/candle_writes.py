@@ -4,9 +4,7 @@ import itertools
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import (
-    delete,
-)
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.core.clock import get_current_time
