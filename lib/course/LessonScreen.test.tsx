@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 
 import { FAKE_API_URL } from '@/lib/testing/fake-server';
@@ -10,14 +10,15 @@ import { LessonScreen } from './LessonScreen';
 import { createCourseServer } from './testing/course-fixtures';
 import { useCourseSync } from './use-course-sync';
 
-function SyncedLessonScreen() {
+/** As in the app, the sync outlives each lesson's screen. */
+function SyncedLayout() {
   useCourseSync();
-  return <LessonScreen />;
+  return <Stack />;
 }
 
 function renderLesson(id, server = createCourseServer(), user = buildUser()) {
   const options = { server, user, route: 'lessons/[id]', initialUrl: `/lessons/${id}` };
-  return renderApp(<SyncedLessonScreen />, options);
+  return renderApp(<LessonScreen />, { ...options, routes: { _layout: SyncedLayout } });
 }
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -41,7 +42,7 @@ it('completes the lesson and opens the next one', async () => {
   await pressButton('Completar y seguir');
 
   expect(app.getPathname()).toBe('/lessons/stop');
-  await waitFor(() => expect(listSentChanges(app.server)).toContainEqual(['pips', true]));
+  await waitFor(() => expect(listSentChanges(app.server)).toEqual([['pips', true]]));
 });
 
 it('marks a completed lesson as pending again', async () => {
