@@ -34,17 +34,19 @@ export function ExchangeRow({ exchange, ...props }: ExchangeRowProps) {
 
   return (
     <View style={styles.row}>
-      <MessageBubble variant="question">
-        <Text selectable aria-label={t`Tu pregunta: ${question}`} color="onInverseSurface">
-          {question}
-        </Text>
-      </MessageBubble>
+      {question !== null && (
+        <MessageBubble variant="question">
+          <Text selectable aria-label={t`Tu pregunta: ${question}`} color="onInverseSurface">
+            {question}
+          </Text>
+        </MessageBubble>
+      )}
 
       {answer.status === 'streaming' && <StreamingAnswer streamedText={answer.streamedText} />}
 
       {answer.status === 'done' && (
         <CompletedAnswer
-          question={question}
+          question={question ?? ''}
           text={answer.text}
           isReported={props.reportedAnswerIds.includes(answer.id)}
           onReport={() => props.onReport(answer.id)}

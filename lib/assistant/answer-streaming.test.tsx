@@ -196,3 +196,18 @@ describe('a failed answer', () => {
     expect(newBody?.clientMessageId).not.toBe(retryBody?.clientMessageId);
   });
 });
+
+describe('a stored message of an unknown role', () => {
+  it.each([0, 1, 2])('shows with the others at index %i', async (index) => {
+    const conversation = buildConversation('saved', 'Pregunta guardada');
+    const message = { ...conversation.messages[1], id: 'note', role: 'editor', text: 'Una nota.' };
+    conversation.messages.splice(index, 0, message);
+    server.conversations = [conversation];
+
+    await renderAssistant(server, { initialUrl: '/assistant?conversationId=saved' });
+
+    expect(await screen.findByText('Una nota.')).toBeOnTheScreen();
+    expect(screen.getByText('Pregunta guardada')).toBeOnTheScreen();
+    expect(screen.getByText('Respuesta guardada.')).toBeOnTheScreen();
+  });
+});

@@ -18,7 +18,8 @@ export type Answer =
 /** A question and its answer. The id is the question's. */
 export interface Exchange {
   id: string;
-  question: string;
+  /** Null for a reply that follows no question, which only a newer server sends. */
+  question: string | null;
   answer: Answer;
 }
 
@@ -36,12 +37,18 @@ function createAnswer(message: Message | undefined): Answer {
   }
 }
 
+/** Pairs each question with the message after it. A message of any other role is a reply. */
 export function createExchanges(messages: Message[]): Exchange[] {
-  return messages.flatMap((message, index) =>
-    message.role === 'user'
-      ? [{ id: message.id, question: message.text, answer: createAnswer(messages[index + 1]) }]
-      : [],
-  );
+  return messages.flatMap((message, index): Exchange[] => {
+    const { id, role, text } = message;
+    if (role === 'user') {
+      const nextMessage = messages[index + 1];
+      const reply = nextMessage?.role === 'user' ? undefined : nextMessage;
+      return [{ id, question: text, answer: createAnswer(reply) }];
+    }
+    const isPaired = messages[index - 1]?.role === 'user';
+    return isPaired ? [] : [{ id, question: null, answer: { status: 'done', id, text } }];
+  });
 }
 
 /** Replaces the exchanges that have the same id in place, and appends the rest. */

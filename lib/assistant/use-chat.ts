@@ -57,9 +57,9 @@ export function useChat(
     await invalidateAssistantQueries(queryClient);
   }
 
-  function retryExchange({ id, question, answer }: Exchange): Promise<void> {
+  function retryExchange({ id, question, answer }: Exchange): void {
     const requiresNewQuestion = answer.status === 'failed' && answer.requiresNewQuestion;
-    return sendQuestion(question, requiresNewQuestion ? randomUUID() : id);
+    if (question !== null) void sendQuestion(question, requiresNewQuestion ? randomUUID() : id);
   }
 
   return {
