@@ -4,11 +4,8 @@ import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '@/lib/components/EmptyState';
 import { IconButton } from '@/lib/components/IconButton';
-import { OfflineBanner } from '@/lib/components/OfflineBanner';
-import { QueryState } from '@/lib/components/QueryState';
-import { ScrollScreen } from '@/lib/components/ScrollScreen';
+import { QueryScreen } from '@/lib/components/QueryScreen';
 import { Sheet } from '@/lib/components/Sheet';
-import { StackHeader } from '@/lib/components/StackHeader';
 import { Text } from '@/lib/components/Text';
 import { formatRelativeDateTime } from '@/lib/format/dates';
 import { useCurrentTime } from '@/lib/format/use-current-time';
@@ -57,29 +54,23 @@ export function SnapshotScreen<Snapshot extends { updatedAt: string }>({
     );
   }
 
-  const header = (
-    <>
-      <StackHeader
-        title={title}
-        actions={
-          <IconButton
-            icon="info"
-            label={t`Explicación`}
-            onPress={() => setIsExplanationOpen(true)}
-          />
-        }
-      />
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
-    </>
+  const explanationButton = (
+    <IconButton icon="info" label={t`Explicación`} onPress={() => setIsExplanationOpen(true)} />
   );
   return (
-    <ScrollScreen header={header} onRefresh={query.refetch} contentStyle={{ gap: spacing.xxl }}>
-      <QueryState query={query} skeleton={skeleton}>
+    <>
+      <QueryScreen
+        title={title}
+        actions={explanationButton}
+        query={query}
+        skeleton={skeleton}
+        contentStyle={{ gap: spacing.xxl }}
+      >
         {renderSnapshot}
-      </QueryState>
+      </QueryScreen>
       <Sheet visible={isExplanationOpen} title={title} onClose={() => setIsExplanationOpen(false)}>
         {explanation}
       </Sheet>
-    </ScrollScreen>
+    </>
   );
 }
