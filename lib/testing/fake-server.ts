@@ -55,6 +55,7 @@ export class FakeServer implements Transport {
   private readonly revokedTokens = new Set<string | null>();
   private hasNetwork = true;
   private isReachable = true;
+  private isStalled = false;
 
   constructor() {
     this.addRoute('get', '/health', () => ({ status: 'ok' }));
@@ -111,6 +112,11 @@ export class FakeServer implements Transport {
     if (isUnreachable) this.streams.forEach(({ stream }) => stream.fail());
   }
 
+  /** The server accepts each request and never answers it. */
+  setStalled(isStalled: boolean): void {
+    this.isStalled = isStalled;
+  }
+
   /** Answers 401 to every later request that carries token. */
   revokeToken(token: string): void {
     this.revokedTokens.add(token);
@@ -123,6 +129,10 @@ export class FakeServer implements Transport {
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
+    if (this.isStalled) {
+      await new Promise((resolve) => setTimeout(resolve, config.timeout));
+      throw new AxiosError(`Timeout of ${config.timeout} ms exceeded`, AxiosError.ETIMEDOUT);
+    }
     const { status, body } = await this.handleRequest({
       method: config.method ?? 'get',
       pathname: config.url ?? '',
@@ -137,6 +147,7 @@ export class FakeServer implements Transport {
   };
 
   async fetchStream(url: string, request: StreamRequest): Promise<StreamResponse> {
+    if (this.isStalled) return new Promise(() => {});
     const pathname = url.slice(FAKE_API_URL.length);
     const stream = new FakeStream();
     request.signal.addEventListener('abort', () => stream.fail());
