@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { loadNextPage, type Paging } from '@/lib/api/paging';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { Button } from '@/lib/components/Button';
 import { Text } from '@/lib/components/Text';
@@ -17,17 +18,11 @@ import { ListSkeleton } from './ArticleSkeletons';
 
 export type ArticleListRef = FlashListRef<ArticlePreview>;
 
-interface Paging {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  fetchNextPage: () => unknown;
-}
-
 interface ArticleListProps {
   articles: ArticlePreview[] | undefined;
   /** Scrolls with the rows. It also holds the loading, empty and error states. */
   header?: ReactElement;
-  paging?: Paging;
+  paging?: Paging & { isFetchNextPageError: boolean };
   overline?: ArticleRowProps['overline'];
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<ArticleListRef>;
@@ -45,8 +40,9 @@ export function ArticleList({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
 
-  function loadNextPage() {
-    if (paging?.hasNextPage && !paging.isFetching) paging.fetchNextPage();
+  // FlashList reports the end again for each new `articles` array, so a failing page would loop.
+  function handleEndReached() {
+    if (paging && !paging.isFetchNextPageError) loadNextPage(paging);
   }
 
   return (
@@ -57,7 +53,7 @@ export function ArticleList({
       renderItem={({ item }) => <ArticleRow article={item} now={now} overline={overline} />}
       ListHeaderComponent={header}
       ListFooterComponent={paging?.hasNextPage ? <NextPageFooter paging={paging} /> : null}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // Following a row would scroll the list when a filter moves that row to another index.

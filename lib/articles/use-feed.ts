@@ -16,12 +16,13 @@ export function useFeed({ category, kind }: ArticleFilter) {
     return matches?.length ? matches : undefined;
   }, [allArticles, category, kind]);
 
-  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const { error, isFetching, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = query;
   return {
     data: query.data ?? cachedMatches,
     dataUpdatedAt: query.dataUpdatedAt || allUpdatedAt,
     error,
     isFetching,
+    isFetchNextPageError,
     hasNextPage,
     fetchNextPage,
     refetch,

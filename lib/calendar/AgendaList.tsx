@@ -59,7 +59,8 @@ export function AgendaList({
   }
 
   function reportVisibleItems({ viewableItems }: { viewableItems: ViewToken<AgendaItem>[] }) {
-    onVisibleItemsChange(viewableItems.map(({ item }) => item));
+    // FlashList reports indices after minimumViewTime, when a refetch may have removed their rows.
+    onVisibleItemsChange(viewableItems.map(({ item }) => item).filter(Boolean));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { addWeeks } from 'date-fns/addWeeks';
 import { router } from 'expo-router';
 
@@ -275,4 +275,14 @@ describe('states', () => {
     expect(await screen.findByText('IPC mensual')).toBeOnTheScreen();
     expect(screen.getByText(/^Sin conexión · actualizado/)).toBeOnTheScreen();
   });
+});
+
+it('survives a report of visible rows that a refetch has removed', async () => {
+  await renderCalendar(serveEvents([buildEvent()]));
+  const row = await screen.findByText('IPC mensual');
+  const viewableItems = [{ index: 40, key: '40', item: undefined, isViewable: true }];
+
+  fireEvent(row, 'viewableItemsChanged', { viewableItems, changed: viewableItems });
+
+  expect(row).toBeOnTheScreen();
 });

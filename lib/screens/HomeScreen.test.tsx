@@ -120,6 +120,23 @@ it('retries after a server error', async () => {
   expect(await screen.findByText(lead.title)).toBeOnTheScreen();
 });
 
+it('requests a failing next page once, and then offers a button', async () => {
+  const server = new FakeArticleServer().on('get', '/articles', async ({ query }) => {
+    if (!query.cursor) return { items: [lead, row], nextCursor: 'next' };
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    throw createErrorReply(500, 'internal_error');
+  });
+  const countPageRequests = () =>
+    server.getRequests('get', '/articles').filter(({ query }) => query.cursor).length;
+  await renderApp(<HomeScreen />, { server });
+  await screen.findByText(row.title);
+
+  for (let step = 0; step < 10; step++) await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(countPageRequests()).toBe(1);
+  expect(screen.getByRole('button', { name: 'Cargar más' })).toBeOnTheScreen();
+});
+
 it('shows an article of an unknown category and kind', async () => {
   await renderHome([buildArticle({ category: 'sports' as never, kind: 'podcast' as never })]);
 

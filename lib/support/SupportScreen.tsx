@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { loadNextPage } from '@/lib/api/paging';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { MembersOnly } from '@/lib/billing/MembersOnly';
 import { Button } from '@/lib/components/Button';
@@ -23,11 +24,6 @@ export function SupportScreen() {
   const isOnline = useIsOnline();
   const query = useTicketsQuery();
   const refreshControl = useRefreshControl(query.refetch);
-
-  function loadNextPage() {
-    // Without a next page, fetchNextPage sends no request but still advances dataUpdatedAt.
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
 
   const footer = (
     <Button
@@ -75,7 +71,7 @@ export function SupportScreen() {
         ItemSeparatorComponent={TicketSeparator}
         // A new ticket goes on top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
