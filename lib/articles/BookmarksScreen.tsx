@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { QueryState } from '@/lib/components/QueryState';
 import { Screen } from '@/lib/components/Screen';
 import { StackHeader } from '@/lib/components/StackHeader';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 
 import { ArticleList } from './ArticleList';
 import { ListSkeleton } from './ArticleSkeletons';
@@ -34,25 +35,29 @@ export function BookmarksScreen() {
     />
   );
 
+  if (query.data?.length) {
+    return (
+      <Screen header={header} extendsToBottomEdge>
+        <ArticleList articles={query.data} onRefresh={query.refetch} />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={header} extendsToBottomEdge>
-      {isSignedIn ? (
-        <QueryState
-          query={query}
-          skeleton={<ListSkeleton />}
-          isEmpty={(articles) => articles.length === 0}
-          empty={empty}
-        >
-          {(articles) => <ArticleList articles={articles} onRefresh={query.refetch} />}
-        </QueryState>
-      ) : (
-        <EmptyState
-          illustration="bookmark"
-          title={t`Guarda artículos para después`}
-          message={t`Con una cuenta puedes guardarlos y leerlos sin conexión.`}
-          action={{ label: t`Iniciar sesión`, onPress: () => requireAccount() }}
-        />
-      )}
+    <Screen header={header}>
+      <StateScrollView>
+        {isSignedIn ? (
+          <QueryState query={query} skeleton={<ListSkeleton />}>
+            {() => empty}
+          </QueryState>
+        ) : (
+          <EmptyState
+            illustration="bookmark"
+            title={t`Guarda artículos para después`}
+            message={t`Con una cuenta puedes guardarlos y leerlos sin conexión.`}
+            action={{ label: t`Iniciar sesión`, onPress: () => requireAccount() }}
+          />
+        )}
+      </StateScrollView>
     </Screen>
   );
 }

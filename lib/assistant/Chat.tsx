@@ -13,6 +13,7 @@ import { QueryState } from '@/lib/components/QueryState';
 import { Screen } from '@/lib/components/Screen';
 import { useSnackbar } from '@/lib/components/Snackbar';
 import { StackHeader } from '@/lib/components/StackHeader';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 import { GlossaryTermSheet } from '@/lib/glossary/GlossaryTermSheet';
 
 import { AiConsentSheet } from './AiConsentSheet';
@@ -97,19 +98,23 @@ export function Chat({ userId, params, draft, onChangeDraft, onNewConversation }
     }
     if (params.conversationId) {
       return (
-        <QueryState query={chat.conversationQuery} skeleton={<ChatSkeleton />}>
-          {() => null}
-        </QueryState>
+        <StateScrollView>
+          <QueryState query={chat.conversationQuery} skeleton={<ChatSkeleton />}>
+            {() => null}
+          </QueryState>
+        </StateScrollView>
       );
     }
     if (!isAvailable) {
       return (
-        <EmptyState
-          illustration="book"
-          title={t`El asistente no está disponible`}
-          message={t`Mientras tanto, el glosario explica los términos del mercado.`}
-          action={glossaryAction}
-        />
+        <StateScrollView>
+          <EmptyState
+            illustration="book"
+            title={t`El asistente no está disponible`}
+            message={t`Mientras tanto, el glosario explica los términos del mercado.`}
+            action={glossaryAction}
+          />
+        </StateScrollView>
       );
     }
     return (

@@ -1,4 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createErrorReply } from '@/lib/testing/fake-server';
 
@@ -30,6 +32,15 @@ describe('ConversationsScreen', () => {
     await pressButton(/^¿Qué es el spread\?/);
 
     expect(await screen.findByText('Respuesta guardada.')).toBeOnTheScreen();
+  });
+
+  it('does not hold its rows in place, which would hide a newer conversation', async () => {
+    await openConversations();
+    await screen.findByText('¿Qué es el spread?');
+
+    const scrollView = screen.UNSAFE_getByType(FlashList).findByType(ScrollView);
+
+    expect(scrollView.props.maintainVisibleContentPosition).toBeUndefined();
   });
 
   it('shows the empty state after the last deletion', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/lib/account/use-session';
 import { getErrorMessage } from '@/lib/api/api-error';
+import { loadNextPage } from '@/lib/api/paging';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { ConfirmDialog } from '@/lib/components/ConfirmDialog';
 import { Divider } from '@/lib/components/Divider';
@@ -16,6 +17,7 @@ import { Screen } from '@/lib/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { useSnackbar } from '@/lib/components/Snackbar';
 import { StackHeader } from '@/lib/components/StackHeader';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 import { useBottomInset } from '@/lib/components/use-bottom-inset';
 import { useRefreshControl } from '@/lib/components/use-refresh-control';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
@@ -62,10 +64,7 @@ function ConversationList() {
     });
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
+  const conversations = query.data ?? [];
   const title = conversationToDelete?.title ?? '';
   const header = (
     <>
@@ -83,32 +82,28 @@ function ConversationList() {
   );
 
   return (
-    <Screen header={header} extendsToBottomEdge>
-      <QueryState
-        query={query}
-        skeleton={<ConversationsSkeleton rowCount={5} />}
-        isEmpty={(conversations) => conversations.length === 0}
-        empty={emptyState}
-      >
-        {(conversations) => (
-          <FlashList
-            data={conversations}
-            extraData={isOnline}
-            keyExtractor={(conversation) => conversation.id}
-            renderItem={({ item }) => (
-              <ConversationRow
-                conversation={item}
-                canDelete={isOnline}
-                onDelete={confirmDeletion}
-              />
-            )}
-            ItemSeparatorComponent={Divider}
-            refreshControl={refreshControl}
-            onEndReached={loadNextPage}
-            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
-          />
-        )}
-      </QueryState>
+    <Screen header={header} extendsToBottomEdge={conversations.length > 0}>
+      {conversations.length > 0 ? (
+        <FlashList
+          data={conversations}
+          keyExtractor={(conversation) => conversation.id}
+          renderItem={({ item }) => (
+            <ConversationRow conversation={item} canDelete={isOnline} onDelete={confirmDeletion} />
+          )}
+          ItemSeparatorComponent={Divider}
+          // The latest conversation goes on top and must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          onEndReached={() => loadNextPage(query)}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
+        />
+      ) : (
+        <StateScrollView>
+          <QueryState query={query} skeleton={<ConversationsSkeleton rowCount={5} />}>
+            {() => emptyState}
+          </QueryState>
+        </StateScrollView>
+      )}
       <ConfirmDialog
         destructive
         visible={isConfirming}

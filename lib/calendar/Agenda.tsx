@@ -3,7 +3,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/lib/components/Button';
 import { Divider } from '@/lib/components/Divider';
@@ -11,6 +11,7 @@ import { EmptyState } from '@/lib/components/EmptyState';
 import { Notice } from '@/lib/components/Notice';
 import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { QueryState } from '@/lib/components/QueryState';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 import { useCurrentTime } from '@/lib/format/use-current-time';
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
@@ -133,11 +134,11 @@ export function Agenda() {
           onVisibleItemsChange={selectVisibleDay}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.state}>
+        <StateScrollView>
           <QueryState query={query} skeleton={<AgendaSkeleton />}>
             {() => emptyState}
           </QueryState>
-        </ScrollView>
+        </StateScrollView>
       )}
     </>
   );
@@ -146,6 +147,5 @@ export function Agenda() {
 const styles = StyleSheet.create({
   divider: { marginTop: spacing.xs },
   notice: { marginHorizontal: GUTTER, marginTop: spacing.sm },
-  state: { flexGrow: 1 },
   footer: { margin: spacing.md },
 });

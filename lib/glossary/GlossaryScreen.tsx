@@ -15,6 +15,7 @@ import { Screen } from '@/lib/components/Screen';
 import { SearchField } from '@/lib/components/SearchField';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { StackHeader } from '@/lib/components/StackHeader';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 import { Text } from '@/lib/components/Text';
 import { useBottomInset } from '@/lib/components/use-bottom-inset';
 import { useRefreshControl } from '@/lib/components/use-refresh-control';
@@ -82,24 +83,27 @@ export function GlossaryScreen() {
   );
 
   return (
-    <Screen header={header} extendsToBottomEdge>
-      <QueryState query={query} skeleton={<GlossarySkeleton />}>
-        {() => (
-          <FlashList
-            // A new filter starts at the top of its results.
-            key={`${category}:${searchText}`}
-            data={visibleEntries}
-            keyExtractor={(entry) => entry.id}
-            renderItem={({ item }) => <GlossaryRow entry={item} onPress={openTerm} />}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={emptyState}
-            refreshControl={refreshControl}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
-          />
-        )}
-      </QueryState>
+    <Screen header={header} extendsToBottomEdge={visibleEntries.length > 0}>
+      {visibleEntries.length > 0 ? (
+        <FlashList
+          // A new filter starts at the top of its results.
+          key={`${category}:${searchText}`}
+          data={visibleEntries}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item }) => <GlossaryRow entry={item} onPress={openTerm} />}
+          ItemSeparatorComponent={Divider}
+          refreshControl={refreshControl}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
+        />
+      ) : (
+        <StateScrollView>
+          <QueryState query={query} skeleton={<GlossarySkeleton />}>
+            {() => emptyState}
+          </QueryState>
+        </StateScrollView>
+      )}
       <GlossaryTermSheet termId={openTermId} onClose={() => setOpenTermId(null)} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { OfflineBanner } from '@/lib/components/OfflineBanner';
 import { PressableScale } from '@/lib/components/PressableScale';
 import { Screen } from '@/lib/components/Screen';
 import { StackHeader } from '@/lib/components/StackHeader';
+import { StateScrollView } from '@/lib/components/StateScrollView';
 import { Text } from '@/lib/components/Text';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/lib/theme/tokens';
 
@@ -57,12 +58,14 @@ export function ChartScreen() {
       {/* From iOS 26 a swipe anywhere goes back, which would take over dragging the chart. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {instruments && !instrument ? (
-        <EmptyState
-          illustration="chart"
-          title={t`No tenemos ese instrumento`}
-          message={t`Elige uno de la lista para ver su gráfico.`}
-          action={{ label: t`Elegir instrumento`, onPress: openPicker }}
-        />
+        <StateScrollView>
+          <EmptyState
+            illustration="chart"
+            title={t`No tenemos ese instrumento`}
+            message={t`Elige uno de la lista para ver su gráfico.`}
+            action={{ label: t`Elegir instrumento`, onPress: openPicker }}
+          />
+        </StateScrollView>
       ) : (
         <>
           <View style={styles.summary}>
