@@ -6,6 +6,7 @@ import { fieldLimits } from '@/lib/api/limits';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { IconButton } from '@/lib/components/IconButton';
 import { Text } from '@/lib/components/Text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { createThemedStyles, useTheme } from '@/lib/theme/theme';
 import { DISABLED_OPACITY, spacing, textStyles } from '@/lib/theme/tokens';
 
@@ -44,6 +45,9 @@ export function Composer({ draft, remainingCount, canSend, onChangeDraft, onSend
     if (remainingCount === 0) return t`No te quedan preguntas hoy`;
     return t`${plural(remainingCount, { one: 'Te queda # pregunta hoy', other: 'Te quedan # preguntas hoy' })}`;
   }
+
+  // The app announces a lost connection once, for every screen.
+  useIosLiveRegion(isOnline && (isTooLong || remainingCount === 0) ? getHint() : undefined);
 
   const hintColor = isTooLong ? 'negative' : 'textTertiary';
   return (

@@ -8,6 +8,7 @@ import { SegmentedTabs } from '@/lib/components/SegmentedTabs';
 import { Text } from '@/lib/components/Text';
 import { TextField, type TextFieldProps } from '@/lib/components/TextField';
 import { useHasLargeText } from '@/lib/components/use-has-large-text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { formatNumber } from '@/lib/format/numbers';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -45,6 +46,9 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
   }
 
   const stopDistance = fields.stopPips.value && formatNumber(fields.stopPips.value, 0, 1);
+  const distanceMessage = stopDistance ? t`Distancia: ${stopDistance} pips` : fields.stopPips.error;
+  useIosLiveRegion(form.stopMode === 'prices' ? distanceMessage : undefined);
+
   return (
     <View style={styles.fields}>
       <InstrumentField
@@ -93,7 +97,7 @@ export function CalculatorFields({ calculator }: { calculator: Calculator }) {
             variant="caption"
             color={fields.stopPips.error ? 'negative' : 'textSecondary'}
           >
-            {stopDistance ? t`Distancia: ${stopDistance} pips` : fields.stopPips.error}
+            {distanceMessage}
           </Text>
         </>
       )}

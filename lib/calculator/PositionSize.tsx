@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HeroNumber } from '@/lib/components/HeroNumber';
 import { Text } from '@/lib/components/Text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { formatNumber, formatUsd } from '@/lib/format/numbers';
 import { GUTTER, spacing, textStyles } from '@/lib/theme/tokens';
 
@@ -15,6 +16,11 @@ export function PositionSize({ result }: { result: LotSizeResult | null }) {
   const { t } = useLingui();
   const lots = result?.status === 'ok' ? result.lots : null;
   const minimumLoss = result?.status === 'insufficient_risk' && formatUsd(result.minimumLoss);
+  const lotsText = formatNumber(lots ?? 0, 2);
+  const refusal = t`Riesgo insuficiente para 0.01 lotes`;
+  const lotsAnnouncement = lots ? t`Tamaño de la posición: ${lotsText} lotes` : undefined;
+  useIosLiveRegion(minimumLoss ? refusal : lotsAnnouncement);
+
   return (
     <View accessible aria-live="polite" style={styles.container}>
       <Text variant="overline" color="textTertiary">
@@ -23,7 +29,7 @@ export function PositionSize({ result }: { result: LotSizeResult | null }) {
       {minimumLoss ? (
         <View style={styles.refusal}>
           <Text variant="rowTitle" color="negative">
-            {t`Riesgo insuficiente para 0.01 lotes`}
+            {refusal}
           </Text>
           <Text variant="caption" color="textSecondary">
             {t`La posición mínima arriesga ${minimumLoss}.`}
@@ -31,7 +37,7 @@ export function PositionSize({ result }: { result: LotSizeResult | null }) {
         </View>
       ) : (
         <HeroNumber
-          value={formatNumber(lots ?? 0, 2)}
+          value={lotsText}
           unit={EN_SPACE + t`lotes`}
           color={lots ? 'textPrimary' : 'textTertiary'}
         />

@@ -5,6 +5,7 @@ import { Flag } from '@/lib/components/Flag';
 import { HeroNumber } from '@/lib/components/HeroNumber';
 import { Stat } from '@/lib/components/Stat';
 import { Text } from '@/lib/components/Text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { getCountryName } from '@/lib/format/countries';
 import { formatRelativeDay, formatShortDate, toDate } from '@/lib/format/dates';
 import { formatTimeUntil } from '@/lib/format/relative-time';
@@ -25,6 +26,8 @@ export function EventOverview({ detail: { event, nextRelease } }: { detail: Even
   const styles = useStyles();
   const now = useCurrentTime();
   const day = formatRelativeDay(getEventDay(event), now);
+  const { actual } = event;
+  useIosLiveRegion(actual ? t`Actual ${actual}` : undefined);
 
   return (
     <View style={styles.overview}>

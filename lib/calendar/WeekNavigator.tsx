@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/lib/components/Button';
 import { IconButton } from '@/lib/components/IconButton';
 import { Text } from '@/lib/components/Text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import { formatWeekRange } from './week';
@@ -21,6 +22,7 @@ export function WeekNavigator({ weekStart, now, onChange }: WeekNavigatorProps) 
   const { t } = useLingui();
   const isCurrentWeek = differenceInCalendarWeeks(weekStart, now) === 0;
   const range = formatWeekRange(weekStart, now);
+  useIosLiveRegion(range);
 
   return (
     <View style={styles.row}>

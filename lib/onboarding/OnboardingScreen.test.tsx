@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Dimensions, ScrollView } from 'react-native';
 
 import { MemoryPush } from '@/lib/testing/MemoryPush';
 import { renderApp } from '@/lib/testing/render-app';
@@ -74,4 +74,29 @@ it('completes without the system prompt when notifications are postponed', async
 
   expect(requestPermission).not.toHaveBeenCalled();
   expect(onComplete).toHaveBeenCalledTimes(1);
+});
+
+describe("Android's back button", () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => act(() => void addListenerSpy.mock.lastCall[1]());
+
+  it('returns to the previous slide', async () => {
+    await renderOnboarding();
+    const { width } = Dimensions.get('window');
+    const nativeEvent = { contentOffset: { x: 2 * width } };
+    fireEvent.scroll(screen.getByTestId('onboarding-pager'), { nativeEvent });
+
+    pressBack();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: width, animated: true });
+  });
+
+  it('returns to the previous step', async () => {
+    await renderOnboarding();
+    await acceptDisclaimer();
+
+    pressBack();
+
+    expect(screen.getByRole('button', { name: 'Entendido' })).toBeOnTheScreen();
+  });
 });

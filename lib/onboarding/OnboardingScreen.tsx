@@ -1,23 +1,16 @@
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { DisclaimerStep } from './DisclaimerStep';
 import { NotificationsStep } from './NotificationsStep';
 import { SlidesStep } from './SlidesStep';
+import { useAndroidBack } from './use-android-back';
 
 export function OnboardingScreen({ onComplete }: { onComplete: () => void }) {
   const [step, setStep] = useState<'slides' | 'disclaimer' | 'notifications'>('slides');
 
-  useEffect(() => {
-    if (step === 'slides') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step === 'notifications' ? 'disclaimer' : 'slides');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  useAndroidBack(step !== 'slides', () =>
+    setStep(step === 'notifications' ? 'disclaimer' : 'slides'),
+  );
 
   switch (step) {
     case 'slides':

@@ -6,11 +6,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '@/lib/components/Button';
 import { Screen } from '@/lib/components/Screen';
 import { Text } from '@/lib/components/Text';
+import { useIosLiveRegion } from '@/lib/components/use-ios-live-region';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
 import { OnboardingHeader } from './OnboardingHeader';
 import { SlideArtwork } from './SlideArtwork';
+import { useAndroidBack } from './use-android-back';
 import { useSlides } from './use-slides';
 
 const SHORT_SCREEN_HEIGHT = 700;
@@ -26,12 +28,20 @@ export function SlidesStep({ onFinish }: { onFinish: () => void }) {
   const isShortScreen = height < SHORT_SCREEN_HEIGHT;
   const slideNumber = slideIndex + 1;
   const slideCount = slides.length;
+  const pageLabel = t`Página ${slideNumber} de ${slideCount}`;
+  useIosLiveRegion(pageLabel);
+
+  function showSlide(index: number) {
+    pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
+  }
+
+  useAndroidBack(slideIndex > 0, () => showSlide(slideIndex - 1));
 
   function showNextSlide() {
     if (slideNumber === slideCount) {
       onFinish();
     } else {
-      pagerRef.current?.scrollTo({ x: slideNumber * width, animated: !isMotionReduced });
+      showSlide(slideIndex + 1);
     }
   }
 
@@ -74,12 +84,7 @@ export function SlidesStep({ onFinish }: { onFinish: () => void }) {
           </ScrollView>
         ))}
       </ScrollView>
-      <View
-        accessible
-        aria-label={t`Página ${slideNumber} de ${slideCount}`}
-        aria-live="polite"
-        style={styles.dots}
-      >
+      <View accessible aria-label={pageLabel} aria-live="polite" style={styles.dots}>
         {slides.map((slide, index) => (
           <View
             key={slide.gradient}
