@@ -110,3 +110,63 @@ describe('ApiClient', () => {
     expect(createClient().api.resolveUrl(url)).toBe(expectedUrl);
   });
 });
+
+describe('ApiClient with a busy server', () => {
+  const busyReply = createErrorReply(503, 'server_busy', 'Intenta de nuevo.');
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function settleRequest(request) {
+    const results = Promise.allSettled([request]);
+    await jest.runAllTimersAsync();
+    return (await results)[0];
+  }
+
+  it('sends the request again until it is accepted', async () => {
+    const { api, server } = createClient();
+    server.on('get', '/me', () => {
+      if (server.getRequests('get', '/me').length < 3) throw busyReply;
+      return buildUser();
+    });
+
+    expect(await settleRequest(api.get('/me'))).toMatchObject({ value: buildUser() });
+  });
+
+  it('fails after five retries', async () => {
+    const { api, server } = createFailingClient(busyReply);
+
+    const result = await settleRequest(api.get('/me'));
+
+    expect(result).toMatchObject({ reason: { code: 'server_busy' } });
+    expect(server.getRequests('get', '/me')).toHaveLength(6);
+  });
+
+  it("never retries with a later account's token", async () => {
+    const { api, server, onUnauthorized } = createFailingClient(busyReply);
+
+    const request = api.get('/me');
+    api.setCredentials({ token: 'later', onUnauthorized });
+    await settleRequest(request);
+
+    expect(server.getRequests('get', '/me').map(({ token }) => token)).not.toContain('later');
+  });
+
+  it('does not retry an aborted request', async () => {
+    const { api, server } = createFailingClient(busyReply);
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), 500);
+
+    await settleRequest(api.get('/me', { signal: controller.signal }));
+
+    expect(server.getRequests('get', '/me')).toHaveLength(1);
+  });
+
+  it('does not retry another 503', async () => {
+    const { api, server } = createFailingClient(createErrorReply(503, 'unavailable', 'Espera.'));
+
+    await settleRequest(api.get('/me'));
+
+    expect(server.getRequests('get', '/me')).toHaveLength(1);
+  });
+});

@@ -7,10 +7,14 @@ import {
   createNetworkError,
   createResponseError,
   createTimeoutError,
+  hasErrorCode,
   isUnauthorized,
 } from './api-error';
 import type { ApiUrl, HttpMethod, RequestParameters, ResponseBody } from './api-types';
+import { calculateRetryDelay } from './backoff';
 import { readEventStream, REQUEST_TIMEOUT_MS } from './event-stream';
+
+const MAX_BUSY_RETRY_COUNT = 5;
 
 interface CommonOptions {
   signal?: AbortSignal;
@@ -120,15 +124,33 @@ export class ApiClient {
   }
 
   private createRequestFunction<Method extends HttpMethod>(method: Method) {
-    const sendRequest = (url: string, options?: UntypedOptions) =>
-      this.sendRequest(method, url, options);
+    const sendRequest = (
+      url: string,
+      { token = this.credentials?.token, ...options }: UntypedOptions = {},
+    ) => this.retryWhileBusy(method, url, { ...options, token });
     return sendRequest as RequestFunction<Method>;
+  }
+
+  /** A busy server has not run the request, so sending it again is safe for every method. */
+  private async retryWhileBusy(
+    method: HttpMethod,
+    urlTemplate: string,
+    options: UntypedOptions,
+  ): Promise<unknown> {
+    for (let retryCount = 0; ; retryCount += 1) {
+      try {
+        return await this.sendRequest(method, urlTemplate, options);
+      } catch (error) {
+        if (!hasErrorCode(error, 'server_busy') || retryCount === MAX_BUSY_RETRY_COUNT) throw error;
+        await new Promise((resolve) => setTimeout(resolve, calculateRetryDelay(retryCount)));
+      }
+    }
   }
 
   private async sendRequest(
     method: HttpMethod,
     urlTemplate: string,
-    { path = {}, query, body, signal, token = this.credentials?.token }: UntypedOptions = {},
+    { path = {}, query, body, signal, token }: UntypedOptions,
   ): Promise<unknown> {
     try {
       const response = await this.axios.request<unknown>({

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 
 from garita.console.app import get_upload_limits, mount_console
@@ -11,6 +12,7 @@ from garita.core.body_limit import BodyLimitMiddleware
 from garita.core.broadcast import BroadcastListener
 from garita.core.cached_routes import CachedRoutesMiddleware
 from garita.core.database import Database
+from garita.core.deferrable_routes import MAX_RUNNING_COUNT, LoadSheddingMiddleware
 from garita.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from garita.core.logs import RequestLogMiddleware
 from garita.core.pages import STATIC_DIRECTORY, RevalidatedStaticFiles
@@ -48,6 +50,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.database = database
     app.state.update_stream = update_stream
+    app.state.deferrable_limiter = CapacityLimiter(MAX_RUNNING_COUNT)
 
     # First, because each url_for of a console page tries the routes in order.
     mount_console(app, settings, database)
@@ -59,5 +62,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     # The middleware added last runs first.
     app.add_middleware(BodyLimitMiddleware, get_upload_limits())
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(LoadSheddingMiddleware, app.state.deferrable_limiter, app.routes)
     app.add_middleware(CachedRoutesMiddleware, response_cache, app.routes)
     return app

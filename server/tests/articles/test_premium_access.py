@@ -8,6 +8,7 @@ from garita.core.clock import get_current_time
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.articles import create_article
 from tests.factories.billing import create_premium_user
+from tests.helpers.database import record_statements
 
 BODY = "<h2>Confidencial</h2><p>Texto confidencial</p>"
 
@@ -69,6 +70,30 @@ async def test_guest_receives_a_free_body(client, session):
     detail = (await client.get(f"/articles/{article.id}")).json()
 
     assert (detail["isLocked"], detail["body"]) == (False, BODY)
+
+
+async def test_member_receives_the_body_after_a_guest_has_cached_the_preview(
+    client, article, member_headers
+):
+    etag = (await client.get(f"/articles/{article.id}")).headers["etag"]
+
+    response = await client.get(
+        f"/articles/{article.id}", headers={**member_headers, "If-None-Match": etag}
+    )
+
+    assert response.json()["body"] == BODY
+
+
+async def test_cached_free_article_runs_no_sql_for_a_member(
+    client, database, session, member_headers
+):
+    article = await create_article(session, body=BODY)
+    await client.get(f"/articles/{article.id}")
+
+    with record_statements(database) as statements:
+        response = await client.get(f"/articles/{article.id}", headers=member_headers)
+
+    assert (response.json()["body"], statements) == (BODY, [])
 
 
 async def test_article_response_forbids_shared_caching(client, article, member_headers):

@@ -1,7 +1,7 @@
 import pytest
 from PIL import Image
 
-from garita.articles.covers import CoverStore
+from garita.articles.covers import CoverSize, CoverStore
 from tests.factories.articles import create_article, encode_image
 from tests.helpers.console import parse_page
 
@@ -53,3 +53,14 @@ async def test_unknown_slug_renders_a_spanish_page(client):
 @pytest.mark.parametrize(("cover_id", "expected_status"), [("0" * 32, 404), ("not-a-hash", 422)])
 async def test_get_cover_refuses_an_unknown_id(client, cover_id, expected_status):
     assert (await client.get(f"/covers/{cover_id}/full.jpg")).status_code == expected_status
+
+
+async def test_get_cover_returns_an_immutable_jpeg(client, settings):
+    store = CoverStore(settings.upload_directory)
+    cover_id = store.save_cover(encode_image(Image.new("RGB", (32, 32))))
+
+    response = await client.get(f"/covers/{cover_id}/feed.jpg")
+
+    assert response.content == store.get_path(cover_id, CoverSize.FEED).read_bytes()
+    assert response.headers["content-type"] == "image/jpeg"
+    assert response.headers["cache-control"] == "public, max-age=31536000, immutable"

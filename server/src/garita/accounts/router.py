@@ -18,6 +18,7 @@ from garita.accounts.schemas import (
 )
 from garita.core.access import Public
 from garita.core.database import Database
+from garita.core.deferrable_routes import Deferrable
 from garita.core.dependencies import AppDatabase, AppSettings, ClientAddress, DatabaseSession
 from garita.core.settings import Settings
 
@@ -80,7 +81,7 @@ async def reset_password(
     return await _grant_session(database, settings, user)
 
 
-@router.get("/me")
+@router.get("/me", dependencies=[Deferrable])
 async def get_profile(user: CurrentUser) -> UserProfile:
     return UserProfile.model_validate(user)
 

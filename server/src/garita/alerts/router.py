@@ -6,6 +6,7 @@ from garita.accounts.access import CurrentAuthSession, CurrentUser
 from garita.alerts.devices import register_device
 from garita.alerts.preferences import get_preferences, save_preferences
 from garita.alerts.schemas import AlertPreferences, DeviceRegistration
+from garita.core.deferrable_routes import Deferrable
 from garita.core.dependencies import DatabaseSession
 
 router = APIRouter(tags=["alerts"])
@@ -24,7 +25,7 @@ async def replace_alert_preferences(
     return preferences
 
 
-@router.post("/me/devices", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/me/devices", status_code=HTTPStatus.NO_CONTENT, dependencies=[Deferrable])
 async def register_device_token(
     registration: DeviceRegistration, auth_session: CurrentAuthSession, session: DatabaseSession
 ) -> None:

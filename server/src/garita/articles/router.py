@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Response
-from fastapi.responses import FileResponse, HTMLResponse
+from fastapi.responses import HTMLResponse
 
 from garita.accounts.access import CurrentUser, OptionalUser
 from garita.articles import bookmarks, service
@@ -14,6 +14,7 @@ from garita.articles.search import MAX_QUERY_LENGTH
 from garita.billing.entitlements import has_premium_access
 from garita.core.access import Public
 from garita.core.cached_routes import cache_response
+from garita.core.deferrable_routes import Deferrable
 from garita.core.dependencies import AppSettings, DatabaseSession
 from garita.core.errors import NotFoundError
 from garita.core.pages import render_error_page, render_page
@@ -47,6 +48,7 @@ async def list_articles(
 
 
 @router.get("/articles/{id}")
+@cache_response(service.ARTICLES_TOPIC)
 async def get_article(
     article_id: Annotated[UUID, Path(alias="id")],
     session: DatabaseSession,
@@ -56,13 +58,14 @@ async def get_article(
 ) -> ArticleDetail:
     article = await service.get_published_article(session, article_id)
     has_premium = await has_premium_access(session, user)
-    response.headers["Cache-Control"] = "private, no-store"
+    if article.is_premium:
+        response.headers["Vary"] = "Authorization"
     return service.serialize_article(
         article, has_premium=has_premium, public_url=settings.public_url
     )
 
 
-@router.get("/me/bookmarks")
+@router.get("/me/bookmarks", dependencies=[Deferrable])
 async def list_bookmarks(
     session: DatabaseSession,
     user: CurrentUser,
@@ -95,14 +98,16 @@ async def remove_bookmark(
 
 
 @router.get("/covers/{cover_id}/{size}.jpg", dependencies=[Public], include_in_schema=False)
+@cache_response(service.ARTICLES_TOPIC)
 def get_cover(
     cover_id: Annotated[str, Path(pattern=COVER_ID_PATTERN)], size: CoverSize, settings: AppSettings
-) -> FileResponse:
+) -> Response:
     cover_store = CoverStore(settings.upload_directory)
     if not cover_store.has_cover(cover_id):
         raise NotFoundError(f"no cover has id {cover_id}")
-    return FileResponse(
-        cover_store.get_path(cover_id, size),
+    return Response(
+        cover_store.get_path(cover_id, size).read_bytes(),
+        media_type="image/jpeg",
         headers={"Cache-Control": "public, max-age=31536000, immutable"},
     )
 

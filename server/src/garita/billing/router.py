@@ -17,6 +17,7 @@ from garita.billing.schemas import (
 from garita.billing.subscriptions import claim_subscription, record_subscription
 from garita.billing.verifier import ReceiptVerifier
 from garita.core.access import Public
+from garita.core.deferrable_routes import Deferrable
 from garita.core.dependencies import AppDatabase, DatabaseSession
 from garita.core.rate_limits import RateLimit, enforce_rate_limit
 
@@ -43,7 +44,7 @@ async def require_verifier(verifier: OptionalVerifier) -> ReceiptVerifier:
 Verifier = Annotated[ReceiptVerifier, Depends(require_verifier)]
 
 
-@router.get("/me/entitlement")
+@router.get("/me/entitlement", dependencies=[Deferrable])
 async def get_entitlement(user: CurrentUser, session: DatabaseSession) -> EntitlementResponse:
     return EntitlementResponse.from_entitlement(user.id, await session.get(Entitlement, user.id))
 

@@ -6,6 +6,7 @@ from collections.abc import Callable, Sequence
 from typing import Any, TypeVar
 
 from fastapi.routing import iter_route_contexts
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.routing import BaseRoute
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -14,12 +15,14 @@ from garita.core.response_cache import RenderedResponse, ResponseCache, Topics
 EndpointT = TypeVar("EndpointT", bound=Callable[..., Any])
 
 TOPICS_BY_ENDPOINT: dict[Callable[..., Any], Topics] = {}
+VARY_HEADER = (b"vary", b"Authorization")
 
 
 def cache_response(*topics: str) -> Callable[[EndpointT], EndpointT]:
     """Cache a GET route by its URL until one of topics is invalidated, for a minute at most.
 
-    The route receives no request header, so its response cannot depend on the caller.
+    The route receives no request header, so its response cannot depend on the caller. A response
+    with `Vary: Authorization` is for guests only: a request with a token runs the route instead.
     """
 
     def register_endpoint(endpoint: EndpointT) -> EndpointT:
@@ -46,6 +49,9 @@ class CachedRoutesMiddleware:
             return
         key = f"{scope['path']!r}{scope['query_string']!r}"
         response = await self._cache.get_or_render(key, topics, lambda: self._render(scope))
+        if VARY_HEADER in response.headers and "authorization" in Headers(scope=scope):
+            await self._app(scope, receive, send)
+            return
         if response.status_code == 200 and _has_matching_etag(scope, response.etag):
             response = RenderedResponse(304, [(b"etag", response.etag)], b"", response.etag)
         await send(
@@ -77,8 +83,9 @@ class CachedRoutesMiddleware:
         start_message, *body_messages = messages
         body = b"".join(message["body"] for message in body_messages)
         etag = f'"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'.encode()
-        headers = [*start_message["headers"], (b"etag", etag), (b"cache-control", b"no-cache")]
-        return RenderedResponse(start_message["status"], headers, body, etag)
+        headers = MutableHeaders(raw=[*start_message["headers"], (b"etag", etag)])
+        headers.setdefault("cache-control", "no-cache")
+        return RenderedResponse(start_message["status"], headers.raw, body, etag)
 
 
 def _has_matching_etag(scope: Scope, etag: bytes) -> bool:
