@@ -45,5 +45,8 @@ class FakeReceiptVerifier:
     async def verify_play_notification(self, bearer_token: str, encoded_data: str) -> None:
         raise StoreNotConfiguredError("FakeReceiptVerifier accepts no notifications")
 
+    async def acknowledge_play_purchase(self, state: SubscriptionState) -> None:
+        pass
+
     async def close(self) -> None:
         pass

@@ -14,6 +14,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from jwt.algorithms import RSAAlgorithm
 
 PACKAGE_NAME = "com.example.garita"
+PURCHASES_PATH = f"/androidpublisher/v3/applications/{PACKAGE_NAME}/purchases"
 AUDIENCE = "https://garita.example/billing/notifications/play-store"
 SENDER_EMAIL = "pubsub@garita.example"
 ACCESS_TOKEN = "publisher-access-token"
@@ -25,6 +26,8 @@ class PlayStoreMock:
     def __init__(self):
         self.purchases = {}
         self.error_response = None
+        self.acknowledgement_error_response = None
+        self.acknowledged_tokens = []
         self.token_request_count = 0
         # Purchase requests wait here, so a test can make the store hang by clearing it.
         self.responses_enabled = asyncio.Event()
@@ -35,9 +38,11 @@ class PlayStoreMock:
         application.router.add_post("/token", self._issue_access_token)
         application.router.add_get("/certs", self._list_keys)
         application.router.add_get(
-            f"/androidpublisher/v3/applications/{PACKAGE_NAME}"
-            "/purchases/subscriptionsv2/tokens/{token}",
-            self._get_purchase,
+            PURCHASES_PATH + "/subscriptionsv2/tokens/{token}", self._get_purchase
+        )
+        application.router.add_post(
+            PURCHASES_PATH + "/subscriptions/{product_id}/tokens/{token}:acknowledge",
+            self._acknowledge_purchase,
         )
         self.server = TestServer(application, host="127.0.0.1")
 
@@ -73,6 +78,7 @@ class PlayStoreMock:
         self.purchases[token] = {
             "kind": "androidpublisher#subscriptionPurchaseV2",
             "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
+            "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
             "startTime": "2024-01-01T12:00:00.123Z",
             "lineItems": [
                 {
@@ -107,11 +113,28 @@ class PlayStoreMock:
         await self.responses_enabled.wait()
         if self.error_response is not None:
             return self.error_response
-        if request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}":
-            raise web.HTTPUnauthorized
+        require_access_token(request)
         if purchase is None:
             raise web.HTTPBadRequest
         return web.json_response(purchase)
+
+    async def _acknowledge_purchase(self, request):
+        if self.acknowledgement_error_response is not None:
+            return self.acknowledgement_error_response
+        require_access_token(request)
+        token = request.match_info["token"]
+        purchase = self.purchases[token]
+        if request.match_info["product_id"] != purchase["lineItems"][0]["productId"]:
+            raise web.HTTPBadRequest
+        purchase["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+        purchase.pop("outOfAppPurchaseContext", None)
+        self.acknowledged_tokens.append(token)
+        return web.Response(status=204)
+
+
+def require_access_token(request):
+    if request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}":
+        raise web.HTTPUnauthorized
 
 
 def sign_push_token(*, key=PRIVATE_KEY, key_id=KEY_ID, lifetime=timedelta(hours=1), **claims):

@@ -123,6 +123,76 @@ async def test_unpaid_replacement_keeps_linked_purchase(client, subscriber, play
     assert await subscriber.get_expiry() == now + 10 * DAY
 
 
+@pytest.mark.parametrize("product_id", ["garita.premium.monthly", "garita.premium.yearly"])
+async def test_granted_purchase_is_acknowledged_once(client, account, play_store, now, product_id):
+    play_store.set_purchase("token", now + DAY, account_id=account.id, product_id=product_id)
+
+    await send_notification(client)
+    await send_notification(client)
+
+    assert play_store.acknowledged_tokens == ["token"]
+
+
+async def test_purchase_without_owner_is_not_acknowledged(client, play_store, now):
+    play_store.set_purchase("token", now + DAY)
+
+    assert (await send_notification(client)).status_code == 204
+    assert play_store.acknowledged_tokens == []
+
+
+@pytest.mark.parametrize("state", ["PENDING", "EXPIRED"])
+async def test_purchase_without_access_is_not_acknowledged(client, account, play_store, now, state):
+    play_store.set_purchase("token", now, state=state, account_id=account.id)
+
+    await send_notification(client)
+
+    assert play_store.acknowledged_tokens == []
+
+
+async def test_failed_acknowledgement_grants_and_requests_redelivery(
+    client, account, play_store, now
+):
+    play_store.set_purchase("token", now + DAY, account_id=account.id)
+    play_store.acknowledgement_error_response = web.Response(status=500)
+
+    assert (await send_notification(client)).status_code == 503
+    assert await account.get_tier() == "premium"
+
+
+async def test_resubscription_serves_the_expired_purchases_buyer(client, account, play_store, now):
+    identifiers = {"obfuscatedExternalAccountId": str(account.id)}
+    context = {"expiredExternalAccountIdentifiers": identifiers}
+    play_store.set_purchase("replacement", now + DAY, outOfAppPurchaseContext=context)
+
+    await send_notification(client, REPLACEMENT_DATA)
+
+    assert await account.get_expiry() == now + DAY
+    assert play_store.acknowledged_tokens == ["replacement"]
+
+
+async def test_resubscription_serves_the_expired_tokens_owner(client, account, play_store, now):
+    play_store.set_purchase("token", now - DAY, state="EXPIRED")
+    await account.submit_receipt("play_store", "token")
+    context = {"expiredPurchaseToken": "token"}
+    play_store.set_purchase("replacement", now + DAY, outOfAppPurchaseContext=context)
+
+    await send_notification(client, REPLACEMENT_DATA)
+
+    assert await account.get_expiry() == now + DAY
+    assert play_store.acknowledged_tokens == ["replacement"]
+
+
+async def test_acknowledged_resubscription_keeps_its_owner(client, subscriber, play_store, now):
+    context = {"expiredPurchaseToken": "token"}
+    play_store.set_purchase("replacement", now + 30 * DAY, outOfAppPurchaseContext=context)
+    await send_notification(client, REPLACEMENT_DATA)
+    play_store.set_purchase("replacement", now + 60 * DAY)
+
+    await send_notification(client, REPLACEMENT_DATA)
+
+    assert await subscriber.get_expiry() == now + 60 * DAY
+
+
 @pytest.mark.parametrize(
     "fields",
     [

@@ -68,6 +68,12 @@ class StoreReceiptVerifier:
             await self._authenticator.verify_token(bearer_token)
             return await self._play_store.verify_notification(encoded_data)
 
+    async def acknowledge_play_purchase(self, state: SubscriptionState) -> None:
+        if self._play_store is None:
+            raise StoreNotConfiguredError(f"store {Store.PLAY_STORE} is not configured")
+        async with self._enforce_timeout():
+            await self._play_store.acknowledge_purchase(state)
+
     async def close(self) -> None:
         await self._client.aclose()
 

@@ -18,3 +18,4 @@ PLANS_BY_PRODUCT_ID = {
     "garita.premium.monthly": Plan.MONTHLY,
     "garita.premium.yearly": Plan.YEARLY,
 }
+PRODUCT_IDS_BY_PLAN = {plan: product_id for product_id, plan in PLANS_BY_PRODUCT_ID.items()}

@@ -14,7 +14,11 @@ from garita.billing.schemas import (
     ReceiptResponse,
     StoreList,
 )
-from garita.billing.subscriptions import claim_subscription, record_subscription
+from garita.billing.subscriptions import (
+    claim_subscription,
+    record_play_notification,
+    record_subscription,
+)
 from garita.billing.verifier import ReceiptVerifier
 from garita.core.access import Public
 from garita.core.deferrable_routes import Deferrable
@@ -84,10 +88,10 @@ async def receive_play_notification(
     body: PlayStoreNotification,
     credentials: BearerCredentials,
     verifier: Verifier,
-    session: DatabaseSession,
+    database: AppDatabase,
 ) -> None:
     """Play's real-time developer notifications, authenticated by Pub/Sub's bearer token."""
     if credentials is None:
         raise UnauthenticatedNotificationError("the Authorization header must hold a bearer token")
     if state := await verifier.verify_play_notification(credentials.credentials, body.message.data):
-        await record_subscription(session, state)
+        await record_play_notification(database, verifier, state)

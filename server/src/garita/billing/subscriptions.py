@@ -10,8 +10,9 @@ from garita.accounts.models import User
 from garita.billing.entitlements import list_valid_subscriptions, refresh_entitlements
 from garita.billing.errors import SubscriptionInUseError
 from garita.billing.models import Subscription
-from garita.billing.verifier import SubscriptionState
+from garita.billing.verifier import ReceiptVerifier, SubscriptionState
 from garita.core.clock import get_current_time
+from garita.core.database import Database
 
 
 async def claim_subscription(
@@ -25,6 +26,21 @@ async def claim_subscription(
         subscription in await list_valid_subscriptions(session, user_id)
         and subscription.access_expires_at > get_current_time()
     )
+
+
+async def record_play_notification(
+    database: Database, verifier: ReceiptVerifier, state: SubscriptionState
+) -> None:
+    """Record state and, once that has committed, acknowledge the purchase if it has an owner.
+
+    A failed acknowledgement raises, so Pub/Sub delivers the notification again. A purchase without
+    an owner stays unacknowledged: Play refunds it unless an account claims it.
+    """
+    async with database.begin() as session:
+        subscription = await record_subscription(session, state)
+        has_owner = subscription.user_id is not None
+    if has_owner and state.needs_acknowledgement:
+        await verifier.acknowledge_play_purchase(state)
 
 
 async def record_subscription(

@@ -32,8 +32,10 @@ class SubscriptionState:
     is_revoked: bool = False
     # None when the source has no renewal information, as in an App Store receipt.
     renewal: RenewalState | None = None
-    # The subscription that this one supersedes, after a plan change in Play.
+    # The subscription that this one supersedes, after a plan change or a resubscription in Play.
     replaced_external_id: str | None = None
+    # True for a paid Play purchase that Google refunds unless it is acknowledged in three days.
+    needs_acknowledgement: bool = False
 
 
 class ReceiptVerifier(Protocol):
@@ -55,5 +57,7 @@ class ReceiptVerifier(Protocol):
     async def verify_play_notification(
         self, bearer_token: str, encoded_data: str
     ) -> SubscriptionState | None: ...
+
+    async def acknowledge_play_purchase(self, state: SubscriptionState) -> None: ...
 
     async def close(self) -> None: ...

@@ -10,7 +10,7 @@ import httpx
 from pydantic import AwareDatetime, ValidationError
 
 from garita.billing.errors import InvalidReceiptError, PurchasePendingError, StoreUnavailableError
-from garita.billing.products import PLANS_BY_PRODUCT_ID, Store
+from garita.billing.products import PLANS_BY_PRODUCT_ID, PRODUCT_IDS_BY_PLAN, Store
 from garita.billing.stores.payload import StorePayload
 from garita.billing.verifier import RenewalState, SubscriptionState
 from garita.core.clock import get_current_time
@@ -28,6 +28,7 @@ STATES_WITH_ACCESS = frozenset(
 UNPAID_STATES = frozenset(
     {"SUBSCRIPTION_STATE_PENDING", "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED"}
 )
+UNACKNOWLEDGED_STATE = "ACKNOWLEDGEMENT_STATE_PENDING"
 # GONE answers a token whose subscription ended more than 60 days ago.
 UNKNOWN_TOKEN_STATUSES = frozenset({HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE})
 
@@ -47,12 +48,33 @@ class AccountIdentifiers(StorePayload):
     obfuscated_external_account_id: UUID | None = None
 
 
+class OutOfAppPurchaseContext(StorePayload):
+    """Present on a resubscription made in the Play Store, until it is acknowledged."""
+
+    expired_external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    expired_purchase_token: str | None = None
+
+
 class SubscriptionPurchase(StorePayload):
     subscription_state: str
+    acknowledgement_state: str | None = None
     line_items: list[LineItem] = []
     start_time: AwareDatetime | None = None
     linked_purchase_token: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
+
+    @property
+    def account_id(self) -> UUID | None:
+        expired_identifiers = self.out_of_app_purchase_context.expired_external_account_identifiers
+        return (
+            self.external_account_identifiers.obfuscated_external_account_id
+            or expired_identifiers.obfuscated_external_account_id
+        )
+
+    @property
+    def previous_purchase_token(self) -> str | None:
+        return self.linked_purchase_token or self.out_of_app_purchase_context.expired_purchase_token
 
 
 class PurchaseReference(StorePayload):
@@ -77,10 +99,7 @@ class PlayStoreVerifier:
         self._client = client
         self._token_provider = token_provider
         self._package_name = package_name
-        self._tokens_url = (
-            f"{api_url}/androidpublisher/v3/applications/{package_name}"
-            "/purchases/subscriptionsv2/tokens"
-        )
+        self._purchases_url = f"{api_url}/androidpublisher/v3/applications/{package_name}/purchases"
 
     async def verify_purchase(self, purchase_token: str) -> SubscriptionState:
         # Taken before the request, so that a slow reply cannot overwrite a later one.
@@ -106,26 +125,42 @@ class PlayStoreVerifier:
             # Pub/Sub redelivers after an error, and a redelivery would get the same answer.
             return None
 
-    async def _fetch_purchase(self, purchase_token: str) -> SubscriptionPurchase:
-        try:
-            access_token = await self._token_provider.get_access_token()
-            response = await self._client.get(
-                f"{self._tokens_url}/{quote(purchase_token, safe='')}",
-                headers={"Authorization": f"Bearer {access_token}"},
+    async def acknowledge_purchase(self, state: SubscriptionState) -> None:
+        product_id = PRODUCT_IDS_BY_PLAN[state.plan]
+        path = f"subscriptions/{product_id}/tokens/{quote(state.external_id, safe='')}:acknowledge"
+        response = await self._send_request("POST", path, body={})
+        if not response.is_success:
+            raise StoreUnavailableError(
+                f"Play answered {response.status_code} to the acknowledgement"
             )
-        except (GoogleAuthError, httpx.HTTPError) as error:
-            raise StoreUnavailableError(f"Play request failed: {error!r}") from error
 
+    async def _fetch_purchase(self, purchase_token: str) -> SubscriptionPurchase:
+        path = f"subscriptionsv2/tokens/{quote(purchase_token, safe='')}"
+        response = await self._send_request("GET", path)
         if response.status_code in UNKNOWN_TOKEN_STATUSES:
             raise InvalidReceiptError(f"Play answered {response.status_code} to the purchase token")
-        if response.status_code == HTTPStatus.UNAUTHORIZED:
-            self._token_provider.invalidate_access_token()
         if not response.is_success:
             raise StoreUnavailableError(f"Play answered {response.status_code}")
         try:
             return SubscriptionPurchase.model_validate_json(response.content)
         except ValidationError as error:
             raise StoreUnavailableError("Play's reply is not a SubscriptionPurchaseV2") from error
+
+    async def _send_request(self, method: str, path: str, body: object = None) -> httpx.Response:
+        try:
+            access_token = await self._token_provider.get_access_token()
+            response = await self._client.request(
+                method,
+                f"{self._purchases_url}/{path}",
+                headers={"Authorization": f"Bearer {access_token}"},
+                json=body,
+            )
+        except (GoogleAuthError, httpx.HTTPError) as error:
+            raise StoreUnavailableError(f"Play request failed: {error!r}") from error
+
+        if response.status_code == HTTPStatus.UNAUTHORIZED:
+            self._token_provider.invalidate_access_token()
+        return response
 
 
 def _convert_purchase(
@@ -149,7 +184,7 @@ def _convert_purchase(
         store=Store.PLAY_STORE,
         external_id=purchase_token,
         plan=PLANS_BY_PRODUCT_ID[items_by_expiry[expires_at].product_id],
-        account_id=purchase.external_account_identifiers.obfuscated_external_account_id,
+        account_id=purchase.account_id,
         started_at=purchase.start_time,
         expires_at=expires_at,
         observed_at=observed_at,
@@ -160,5 +195,6 @@ def _convert_purchase(
                 item.auto_renewing_plan.auto_renew_enabled for item in purchase.line_items
             )
         ),
-        replaced_external_id=purchase.linked_purchase_token if has_access else None,
+        replaced_external_id=purchase.previous_purchase_token if has_access else None,
+        needs_acknowledgement=has_access and purchase.acknowledgement_state == UNACKNOWLEDGED_STATE,
     )
