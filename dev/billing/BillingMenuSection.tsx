@@ -11,6 +11,7 @@ const OUTCOME_OPTIONS: { outcome: FakeOutcome; title: string }[] = [
   { outcome: 'cancel', title: 'La compra se cancela' },
   { outcome: 'fail', title: 'La compra falla' },
   { outcome: 'defer', title: 'La compra queda pendiente' },
+  { outcome: 'suspend', title: 'Hay una suscripción en pausa' },
 ];
 
 export function BillingMenuSection({ billing }: { billing: FakeBilling }) {

@@ -11,7 +11,7 @@ import type {
   StorePurchase,
 } from '@/lib/services/billing/billing-service';
 
-export type FakeOutcome = 'succeed' | 'cancel' | 'fail' | 'defer';
+export type FakeOutcome = 'succeed' | 'cancel' | 'fail' | 'defer' | 'suspend';
 
 /** The server's FakeReceiptVerifier reads `receipt`. */
 interface FakeSubscription {
@@ -50,6 +50,7 @@ export class FakeBilling implements BillingService {
 
   async purchase(planId: PlanId, accountId: string): Promise<PurchaseResult> {
     if (this.outcome === 'cancel') return { status: 'cancelled' };
+    if (this.outcome === 'suspend') return { status: 'suspended', store: 'play_store' };
     if (this.outcome === 'fail') {
       return { status: 'failed', reason: 'Tu banco rechazó el pago. Revisa tu forma de pago.' };
     }

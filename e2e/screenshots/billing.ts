@@ -64,6 +64,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'purchase-suspended',
+    ...buyerPaywall,
+    async prepare(page) {
+      await selectStoreOption(page, 'Hay una suscripción en pausa');
+      await purchasePlan(page, 'Anual');
+      await page.getByRole('button', { name: 'Abrir Google Play' }).waitFor();
+    },
+  },
+  {
     name: 'purchase-unverified',
     ...buyerPaywall,
     async prepare(page, garita) {

@@ -2,7 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 
 import { useIosAnnouncement } from '@/lib/components/live-region';
 import { Notice } from '@/lib/components/Notice';
+import { useOpenExternalUrl } from '@/lib/components/use-open-external-url';
+import type { Store } from '@/lib/services/billing/billing-service';
 
+import { STORES } from './entitlement-labels';
 import type { BillingOutcome } from './purchase-flow';
 
 /** Explains how a purchase or a restore ended. A cancellation is silent. */
@@ -27,6 +30,8 @@ export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined
           message={t`Lo intentaremos de nuevo cada vez que abras la app, sin otro cobro.`}
         />
       );
+    case 'suspended':
+      return <SuspensionNotice store={outcome.store} />;
     case 'nothingToRestore':
       return <Notice message={nothingToRestoreMessage} />;
     case 'restored':
@@ -34,4 +39,21 @@ export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined
     default:
       return null;
   }
+}
+
+function SuspensionNotice({ store }: { store: Store }) {
+  const { t } = useLingui();
+  const openExternalUrl = useOpenExternalUrl();
+  const { name: storeName, subscriptionsUrl } = STORES[store];
+  return (
+    <Notice
+      tone="warning"
+      title={t`Tu suscripción está en pausa o sin pagar.`}
+      message={t`Reactívala, o cancélala para elegir otro plan.`}
+      action={{
+        label: t`Abrir ${storeName}`,
+        onPress: () => void openExternalUrl(subscriptionsUrl),
+      }}
+    />
+  );
 }

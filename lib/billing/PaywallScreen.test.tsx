@@ -102,6 +102,22 @@ it('shows nothing after a cancellation', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+it('links to the store when a subscription is on hold or paused', async () => {
+  const billing = createBillingMock();
+  billing.purchase.mockResolvedValue({ status: 'suspended', store: 'play_store' });
+  const openUrl = jest.fn().mockResolvedValue(undefined);
+  await renderApp(<PaywallScreen />, {
+    server: createBillingServer(),
+    user: buildUser(),
+    services: { billing, openUrl },
+  });
+  await pressButton('Suscribirme');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Abrir Google Play' }));
+
+  expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
+});
+
 it('says that a purchase is pending', async () => {
   const billing = createBillingMock();
   billing.purchase.mockResolvedValue({ status: 'pending' });

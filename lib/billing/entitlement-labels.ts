@@ -9,7 +9,7 @@ interface StoreDetails {
   subscriptionsUrl: string;
 }
 
-const STORES: Record<string, StoreDetails | undefined> = {
+export const STORES: Record<Store, StoreDetails> = {
   app_store: {
     name: 'App Store',
     subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
@@ -18,14 +18,15 @@ const STORES: Record<string, StoreDetails | undefined> = {
     name: 'Google Play',
     subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
   },
-} satisfies Record<Store, StoreDetails>;
+};
 
 /** The store where the account's subscription is managed, which may not be this phone's. */
 export function findSubscriptionStore({
   renewingStore,
   source,
 }: Entitlement): StoreDetails | undefined {
-  return STORES[renewingStore ?? source ?? ''];
+  const storesBySource: Record<string, StoreDetails | undefined> = STORES;
+  return storesBySource[renewingStore ?? source ?? ''];
 }
 
 export function getPlanName({ plan, source }: Entitlement): string {

@@ -97,6 +97,23 @@ describe('purchasePlan', () => {
     expect(billing.purchase).not.toHaveBeenCalled();
   });
 
+  it('restores a resumed subscription instead of charging again', async () => {
+    const { flow, billing } = createFlow(createBillingServer(buildExpiredEntitlement()));
+    billing.getEntitlement.mockResolvedValue(PURCHASE);
+
+    expect(await flow.purchasePlan('monthly')).toEqual({ status: 'restored' });
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('does not charge while a resumed subscription is unverified', async () => {
+    const { flow, billing, server } = createFlow(createBillingServer(buildExpiredEntitlement()));
+    billing.getEntitlement.mockResolvedValue(PURCHASE);
+    refuseReceipts(server, 503, 'store_unavailable');
+
+    expect(await flow.purchasePlan('monthly')).toEqual({ status: 'unverified' });
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
   it('does not charge again while an earlier purchase is unverified', async () => {
     const { flow, billing, server } = createFlow();
     billing.getUnfinishedPurchases.mockResolvedValue([PURCHASE]);

@@ -42,6 +42,9 @@ export class PurchaseFlow {
     if (submissions.some(({ status }) => status === 'retryable')) return { status: 'unverified' };
     const entitlement = await this.fetchEntitlement();
     if (hasPremiumAccess(entitlement, Date.now())) return { status: 'alreadyMember' };
+    const renewal = await this.submitMissedRenewal(entitlement);
+    if (renewal?.status === 'granted') return { status: 'restored' };
+    if (renewal?.status === 'retryable') return { status: 'unverified' };
 
     const result = await billing.purchase(planId, entitlement.userId);
     if (result.status !== 'purchased') return result;
@@ -64,14 +67,18 @@ export class PurchaseFlow {
     await this.submitPurchases(await this.dependencies.billing.getUnfinishedPurchases());
   }
 
-  /** Covers a renewal whose store notification the server missed. */
   async recoverLapsedSubscription(): Promise<void> {
-    const { billing } = this.dependencies;
     const entitlement = await this.fetchEntitlement();
-    if (hasPremiumAccess(entitlement, Date.now()) || entitlement.source !== billing.store) return;
+    if (!hasPremiumAccess(entitlement, Date.now())) await this.submitMissedRenewal(entitlement);
+  }
+
+  /** Covers a renewal or a resumption whose store notification the server missed. */
+  private async submitMissedRenewal(lapsedEntitlement: Entitlement): Promise<Submission | null> {
+    const { billing } = this.dependencies;
+    if (lapsedEntitlement.source !== billing.store) return null;
 
     const purchase = await billing.getEntitlement();
-    if (purchase) await this.submitPurchase(purchase);
+    return purchase && this.submitPurchase(purchase);
   }
 
   private async fetchEntitlement(): Promise<Entitlement> {

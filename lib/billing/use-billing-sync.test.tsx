@@ -8,6 +8,7 @@ import { buildUser } from '@/lib/testing/session';
 
 import {
   buildExpiredEntitlement,
+  buildPremiumEntitlement,
   createBillingMock,
   createBillingServer,
   PURCHASE,
@@ -65,6 +66,17 @@ it('unlocks when the store approves a pending purchase', async () => {
   await renderSync(billing);
 
   reportPurchaseUpdate(billing);
+
+  expect(await screen.findByText('unlocked')).toBeOnTheScreen();
+});
+
+it('unlocks when the server has acknowledged the purchase that the store reports', async () => {
+  const billing = createBillingMock();
+  const { server } = await renderSync(billing);
+  await waitFor(() => expect(server.getRequests('get', '/me/entitlement')).toHaveLength(1));
+  server.on('get', '/me/entitlement', () => buildPremiumEntitlement());
+
+  act(() => billing.onPurchaseUpdate.mock.lastCall?.[0]());
 
   expect(await screen.findByText('unlocked')).toBeOnTheScreen();
 });

@@ -22,6 +22,7 @@ export function useBillingSync(): void {
 /** Runs at launch, sign-in, reconnection, return to the foreground and each store update. */
 function useUnfinishedPurchaseSync(): void {
   const { billing } = useServices();
+  const queryClient = useQueryClient();
   const purchaseFlow = usePurchaseFlow();
   const userId = useSession().user?.id;
   const isOnline = useIsOnline();
@@ -32,7 +33,11 @@ function useUnfinishedPurchaseSync(): void {
       void purchaseFlow.submitUnfinishedPurchases().catch(logStoreError);
 
     submitPurchases();
-    const unsubscribeFromStore = billing.onPurchaseUpdate(submitPurchases);
+    const unsubscribeFromStore = billing.onPurchaseUpdate(() => {
+      submitPurchases();
+      // A purchase that the server has already acknowledged is no longer listed as unfinished.
+      void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+    });
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') submitPurchases();
     });
@@ -40,7 +45,7 @@ function useUnfinishedPurchaseSync(): void {
       unsubscribeFromStore();
       subscription.remove();
     };
-  }, [billing, purchaseFlow, userId, isOnline]);
+  }, [billing, purchaseFlow, queryClient, userId, isOnline]);
 }
 
 /** When the cached entitlement expires, asks the server and then the store for a renewal. */

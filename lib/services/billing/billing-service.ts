@@ -17,8 +17,12 @@ export interface StorePurchase {
   receipt: string;
 }
 
-/** `reason` is the store's explanation, as text for the user. */
-export type Interruption = { status: 'cancelled' } | { status: 'failed'; reason: string };
+export type Interruption =
+  | { status: 'cancelled' }
+  /** `reason` is the store's explanation, as text for the user. */
+  | { status: 'failed'; reason: string }
+  /** The store account has a subscription on hold or paused, which only `store` can resume. */
+  | { status: 'suspended'; store: Store };
 
 export type PurchaseResult =
   { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' } | Interruption;

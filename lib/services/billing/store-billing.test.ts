@@ -11,7 +11,9 @@ const NATIVE_PURCHASE: NativePurchase = {
   productId: 'garita.premium.yearly',
   receipt: 'receipt-1',
   isPending: false,
+  isSuspended: false,
 };
+const SUSPENDED_PURCHASE = { ...NATIVE_PURCHASE, isSuspended: true };
 const EXPECTED_PURCHASE = { id: 'purchase-1', store: 'play_store', receipt: 'receipt-1' };
 
 function createBilling(overrides: Partial<StoreBillingModule>) {
@@ -73,6 +75,19 @@ describe('purchase', () => {
     },
   );
 
+  it('sells no other plan while a subscription is on hold or paused', async () => {
+    const purchaseProduct = jest.fn();
+    const billing = createBilling({
+      purchaseProduct,
+      getCurrentPurchases: async () => [SUSPENDED_PURCHASE],
+    });
+
+    const result = await billing.purchase('monthly', ACCOUNT_ID);
+
+    expect(result).toEqual({ status: 'suspended', store: 'play_store' });
+    expect(purchaseProduct).not.toHaveBeenCalled();
+  });
+
   it('returns the receipt without finishing the purchase', async () => {
     const finishPurchase = jest.fn();
 
@@ -122,6 +137,20 @@ describe('purchase', () => {
 describe('restore', () => {
   it('returns the current purchases', async () => {
     const billing = createBilling({ getCurrentPurchases: async () => [NATIVE_PURCHASE] });
+
+    expect(await billing.restore()).toEqual({ status: 'restored', purchases: [EXPECTED_PURCHASE] });
+  });
+
+  it('reports a subscription that is on hold or paused', async () => {
+    const billing = createBilling({ getCurrentPurchases: async () => [SUSPENDED_PURCHASE] });
+
+    expect(await billing.restore()).toEqual({ status: 'suspended', store: 'play_store' });
+  });
+
+  it('returns an active purchase beside a suspended one', async () => {
+    const billing = createBilling({
+      getCurrentPurchases: async () => [SUSPENDED_PURCHASE, NATIVE_PURCHASE],
+    });
 
     expect(await billing.restore()).toEqual({ status: 'restored', purchases: [EXPECTED_PURCHASE] });
   });

@@ -39,6 +39,9 @@ class StoreBilling implements BillingService {
   }
 
   async purchase(planId: PlanId, accountId: string): Promise<PurchaseResult> {
+    // Play sells the plans independently, and would bill both once the suspended one resumes.
+    if (await this.hasSuspendedPurchase()) return { status: 'suspended', store: this.store };
+
     const result = await this.nativeModule.purchaseProduct(PRODUCT_IDS[planId], accountId);
     switch (result.status) {
       case 'purchased':
@@ -56,7 +59,7 @@ class StoreBilling implements BillingService {
     const result = await this.nativeModule.syncPurchases();
     switch (result.status) {
       case 'synced':
-        return { status: 'restored', purchases: await this.getCurrentPurchases() };
+        return this.listRestorablePurchases();
       case 'failed':
         return convertFailure(result);
       default:
@@ -82,13 +85,25 @@ class StoreBilling implements BillingService {
     return () => subscription.remove();
   }
 
+  private async listRestorablePurchases(): Promise<RestoreResult> {
+    const purchases = await this.getCurrentPurchases();
+    return purchases.length === 0 && (await this.hasSuspendedPurchase())
+      ? { status: 'suspended', store: this.store }
+      : { status: 'restored', purchases };
+  }
+
+  private async hasSuspendedPurchase(): Promise<boolean> {
+    const purchases = await this.nativeModule.getCurrentPurchases();
+    return purchases.some(({ isSuspended }) => isSuspended);
+  }
+
   private async getCurrentPurchases(): Promise<StorePurchase[]> {
     return this.selectPaidPurchases(await this.nativeModule.getCurrentPurchases());
   }
 
   private selectPaidPurchases(purchases: NativePurchase[]): StorePurchase[] {
     return purchases
-      .filter(({ isPending }) => !isPending)
+      .filter(({ isPending, isSuspended }) => !isPending && !isSuspended)
       .filter(({ productId }) => Object.values(PRODUCT_IDS).includes(productId))
       .map((purchase) => this.convertPurchase(purchase));
   }
