@@ -173,3 +173,8 @@ def test_retry_delay_doubles_from_10_seconds_with_jitter(retry_count):
     backoff = timedelta(seconds=10 * 2**retry_count)
 
     assert backoff <= calculate_retry_delay(10, retry_count) <= backoff * 1.25
+
+
+@given(retry_count=st.integers(0, 12))
+def test_throttled_retry_delay_doubles_from_one_minute(retry_count):
+    assert calculate_retry_delay(60, retry_count) >= timedelta(minutes=2**retry_count)

@@ -94,6 +94,10 @@ async def test_failing_token_endpoint_is_a_temporary_failure(gateway, fcm):
         (build_fcm_error(404, "UNREGISTERED"), Unregistered(CURRENT_TIME)),
         (MockResponse(404, "No such project"), PermanentFailure("HTTP 404")),
         (build_fcm_error(400, "INVALID_ARGUMENT"), TokenRefused("INVALID_ARGUMENT")),
+        (
+            build_fcm_error(401, "THIRD_PARTY_AUTH_ERROR"),
+            PermanentFailure("THIRD_PARTY_AUTH_ERROR"),
+        ),
         (build_fcm_error(403, "SENDER_ID_MISMATCH"), PermanentFailure("SENDER_ID_MISMATCH")),
         (build_fcm_error(429, "QUOTA_EXCEEDED"), TemporaryFailure("QUOTA_EXCEEDED", 60)),
         (

@@ -30,7 +30,8 @@ from garita.core.outbox import enqueue_message
 # One outbox kind per platform, so that a stalled push service cannot delay the other.
 BATCH_KINDS = {DevicePlatform.IOS: "push_batch_ios", DevicePlatform.ANDROID: "push_batch_android"}
 BATCH_SIZE = 250
-MAX_BACKOFF_BASE_SECONDS = 10
+# FCM asks for a backoff that doubles from one minute after QUOTA_EXCEEDED.
+MAX_BACKOFF_BASE_SECONDS = 60
 MAX_JITTER_FACTOR = 1.25
 
 logger = structlog.get_logger()

@@ -129,7 +129,8 @@ class FcmClient:
 
         if response.status == HTTPStatus.OK:
             return Accepted()
-        if response.status == HTTPStatus.UNAUTHORIZED:
+        # A 401 with THIRD_PARTY_AUTH_ERROR concerns the device's platform, not the access token.
+        if response.status == HTTPStatus.UNAUTHORIZED and parse_error_code(content) is None:
             self._token_provider.invalidate_access_token()
             return TemporaryFailure("UNAUTHENTICATED", REAUTHENTICATION_DELAY_SECONDS)
         retry_after = response.headers.get("Retry-After", "")
