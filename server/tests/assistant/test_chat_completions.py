@@ -88,6 +88,12 @@ async def test_truncated_answer_ends_with_an_ellipsis(model_server):
     assert await read_answer(model_server, [encode_delta("Un pi", "length")]) == "Un pi…"
 
 
+@pytest.mark.parametrize("content", ["", "\n\n"])
+async def test_token_limit_before_any_text_raises(model_server, content):
+    with pytest.raises(ChatModelError, match="finish_reason='length'"):
+        await read_answer(model_server, [encode_delta(content, "length")])
+
+
 @pytest.mark.parametrize(
     "ending",
     [

@@ -58,14 +58,17 @@ def _check_status(response: aiohttp.ClientResponse) -> None:
 
 async def _read_answer(response: aiohttp.ClientResponse) -> AsyncGenerator[str, None]:
     finish_reason = None
+    has_text = False
     async for line in response.content:
         choice = _parse_choice(line)
         if choice is None:
             continue
         if choice.delta.content:
+            has_text = has_text or not choice.delta.content.isspace()
             yield choice.delta.content
         finish_reason = choice.finish_reason or finish_reason
-    if finish_reason == "length":
+    # A reasoning model can spend all of max_tokens before the answer starts.
+    if finish_reason == "length" and has_text:
         yield TRUNCATION_MARK
     elif finish_reason != "stop":
         raise ChatModelError(f"model stream ended with finish_reason={finish_reason!r}")
