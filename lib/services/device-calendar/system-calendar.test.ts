@@ -1,4 +1,5 @@
-import { getCalendars, requestCalendarPermissions } from 'expo-calendar';
+import { getCalendars, getDefaultCalendarSync, requestCalendarPermissions } from 'expo-calendar';
+import { Platform } from 'react-native';
 
 import { createSystemCalendar } from './system-calendar';
 
@@ -6,6 +7,7 @@ jest.mock('expo-calendar', () => ({
   CalendarDialogResultActions: { saved: 'saved' },
   EntityTypes: { EVENT: 'event' },
   getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
   requestCalendarPermissions: jest.fn(),
 }));
 
@@ -16,13 +18,23 @@ function createCalendar(fields) {
   return { allowsModifications: true, addEventWithForm, ...fields };
 }
 
-function addEntry({ granted = true, calendars = [] }) {
+function addEntry({ platform = 'android', granted = true, calendars = [] }) {
+  jest.replaceProperty(Platform, 'OS', platform);
   jest.mocked(requestCalendarPermissions).mockResolvedValue({ granted });
   jest.mocked(getCalendars).mockResolvedValue(calendars);
   return createSystemCalendar().addEntry(ENTRY);
 }
 
-it('opens the form on the primary writable calendar', async () => {
+it('opens the form on the default calendar on iOS', async () => {
+  const defaultCalendar = createCalendar();
+  jest.mocked(getDefaultCalendarSync).mockReturnValue(defaultCalendar);
+
+  await addEntry({ platform: 'ios', calendars: [createCalendar(), defaultCalendar] });
+
+  expect(defaultCalendar.addEventWithForm).toHaveBeenCalledWith(ENTRY);
+});
+
+it('opens the form on the primary writable calendar on Android', async () => {
   const primaryCalendar = createCalendar({ isPrimary: true });
 
   const result = await addEntry({ calendars: [createCalendar(), primaryCalendar] });
@@ -35,7 +47,7 @@ it('reports a denied permission', async () => {
   expect(await addEntry({ granted: false })).toBe('denied');
 });
 
-it('reports a phone whose calendars are all read-only', async () => {
+it('reports an Android phone whose calendars are all read-only', async () => {
   const calendars = [createCalendar({ allowsModifications: false })];
 
   expect(await addEntry({ calendars })).toBe('no_calendar');
