@@ -29,8 +29,12 @@ export function LessonVideo({ videoUrl }: { videoUrl: string }) {
 
   async function playVideo() {
     setHasFailed(false);
-    const headers = createAuthorizationHeader(await tokenStore.getToken());
-    await createVideoSource(api.resolveUrl(videoUrl), headers).then(setSource, reportFailure);
+    try {
+      const headers = createAuthorizationHeader(await tokenStore.getToken());
+      setSource(await createVideoSource(api.resolveUrl(videoUrl), headers));
+    } catch {
+      reportFailure();
+    }
   }
 
   if (source) return <Player source={source} onError={reportFailure} />;
