@@ -8,7 +8,8 @@ function getApiUrl(): string {
         'For development, run `npm run dev`.',
     );
   }
-  return value.replace(/\/+$/, '');
+  // The WebView compares this text with the normalized address that it is asked to load.
+  return new URL(value).href.replace(/\/+$/, '');
 }
 
 /** Adds the settings that differ between deployments to app.json. */
