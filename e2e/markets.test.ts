@@ -53,6 +53,19 @@ test('the picker changes the symbol and keeps the timeframe', async () => {
   await getChartFrame(page).getByRole('button', { name: '4 horas', pressed: true }).waitFor();
 });
 
+test('the timeframe survives a reload of the chart page', async () => {
+  const page = await garita.openApp({ path: '/chart' });
+  await waitForCandles(page);
+  const chartFrame = getChartFrame(page);
+  await chartFrame.getByRole('button', { name: '4 horas' }).click();
+
+  const reload = page.waitForEvent('framenavigated');
+  await chartFrame.locator('body').evaluate(() => location.reload());
+  await reload;
+
+  await chartFrame.getByRole('button', { name: '4 horas', pressed: true }).waitFor();
+});
+
 test('dragging into the past loads older candles', async () => {
   const page = await garita.openApp({ path: '/chart', beforeLoad: limitCandlePages });
   await waitForCandles(page);

@@ -24,6 +24,7 @@ it('keeps the levels out of the public address', async () => {
     symbol: 'XAUUSD',
     timeframe: '1h',
     theme: 'light',
+    fontScale: expect.any(String),
     layout: 'compact',
     hourCycle: 'h12',
   });

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/event-stream';
+import { postMessageToPage } from '@/lib/testing/FakeWebView';
 import { renderApp } from '@/lib/testing/render-app';
 
 import { findChartPage, readChartParameters, sendPageMessage } from '../testing/chart-page';
@@ -37,6 +39,27 @@ it('does not reload the page when the timeframe changes', async () => {
   await sendPageMessage({ type: 'timeframeChanged', timeframe: '4h' });
 
   expect(await readChartParameters()).toMatchObject({ timeframe: '1h' });
+});
+
+it('restores the timeframe when the page loads again', async () => {
+  await renderChartScreen();
+  await sendPageMessage({ type: 'ready' });
+  await sendPageMessage({ type: 'timeframeChanged', timeframe: '4h' });
+
+  await sendPageMessage({ type: 'ready' });
+
+  expect(postMessageToPage).toHaveBeenCalledWith('{"type":"setTimeframe","timeframe":"4h"}');
+});
+
+it.each([
+  [1.15, '1.15'],
+  [3, '1.30'],
+])('loads the page for a system font scale of %d at %s', async (fontScale, expectedScale) => {
+  await renderChartScreen();
+
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+
+  expect(await readChartParameters()).toMatchObject({ fontScale: expectedScale });
 });
 
 it('opens the event of a tapped marker', async () => {

@@ -13,7 +13,12 @@ import type { WebViewHandle } from '@/lib/services/web-view/web-view';
 import { useTheme } from '@/lib/theme/theme';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
-import { parsePageMessage, serializeLevelsMessage, type ChartLevel } from './chart-messages';
+import {
+  parsePageMessage,
+  serializeLevelsMessage,
+  serializeTimeframeMessage,
+  type ChartLevel,
+} from './chart-messages';
 
 export type ChartLayout = 'full' | 'compact';
 
@@ -21,18 +26,20 @@ interface ChartWebViewProps {
   symbol: string;
   layout: ChartLayout;
   levels: ChartLevel[];
-  /** Read on mount. The page then switches timeframes itself, without reloading. */
-  initialTimeframe: string;
+  fontScale: number;
+  /** Applied whenever the page loads. The page then switches timeframes itself. */
+  timeframe: string;
   onTimeframeChange: (timeframe: string) => void;
   onError: () => void;
 }
 
-/** One load of the server's chart page. Remount it to change the symbol or the theme. */
+/** One load of the server's chart page. Remount it to change the symbol, theme or font scale. */
 export function ChartWebView({
   symbol,
   layout,
   levels,
-  initialTimeframe,
+  fontScale,
+  timeframe,
   onTimeframeChange,
   onError,
 }: ChartWebViewProps) {
@@ -44,6 +51,7 @@ export function ChartWebView({
   const webViewRef = useRef<WebViewHandle>(null);
   // A count, since the page loads again after the system kills the WebView's process.
   const [readyCount, setReadyCount] = useState(0);
+  const [initialTimeframe] = useState(timeframe);
   const [source] = useState(() => {
     const query = new URLSearchParams({
       symbol,
@@ -51,6 +59,7 @@ export function ChartWebView({
       theme: scheme,
       layout,
       hourCycle: uses24HourClock() ? 'h23' : 'h12',
+      fontScale: fontScale.toFixed(2),
     });
     return { uri: api.resolveUrl(`/chart?${query.toString()}`) };
   });
@@ -64,11 +73,19 @@ export function ChartWebView({
     return () => clearTimeout(timeout);
   }, [levels, onError, readyCount]);
 
+  function handlePageReady() {
+    setReadyCount((count) => count + 1);
+    // A page that has loaded again starts at the timeframe in its address.
+    if (timeframe !== initialTimeframe) {
+      webViewRef.current?.postMessage(serializeTimeframeMessage(timeframe));
+    }
+  }
+
   function handleMessage(data: string) {
     const message = parsePageMessage(data);
     switch (message?.type) {
       case 'ready':
-        return setReadyCount((count) => count + 1);
+        return handlePageReady();
       case 'timeframeChanged':
         return onTimeframeChange(message.timeframe);
       case 'openEvent':

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { EmptyState } from '@/lib/components/EmptyState';
@@ -14,6 +14,8 @@ import { LevelList } from './LevelList';
 
 const DEFAULT_TIMEFRAME = '1h';
 const COMPACT_HEIGHT = 240;
+// Above this, the price axis and the legend leave too little room for the candles.
+const MAX_FONT_SCALE = 1.3;
 
 interface PriceChartProps {
   symbol: string;
@@ -25,6 +27,7 @@ interface PriceChartProps {
 export function PriceChart(props: PriceChartProps) {
   const isOnline = useIsOnline();
   const { scheme } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [timeframe, setTimeframe] = useState(DEFAULT_TIMEFRAME);
 
   if (!isOnline) {
@@ -32,8 +35,9 @@ export function PriceChart(props: PriceChartProps) {
   }
   return (
     <OnlineChart
-      key={`${props.symbol}-${scheme}`}
+      key={`${props.symbol}-${scheme}-${fontScale}`}
       {...props}
+      fontScale={fontScale}
       timeframe={timeframe}
       onTimeframeChange={setTimeframe}
     />
@@ -41,25 +45,22 @@ export function PriceChart(props: PriceChartProps) {
 }
 
 interface OnlineChartProps extends PriceChartProps {
+  fontScale: number;
   timeframe: string;
   onTimeframeChange: (timeframe: string) => void;
 }
 
-function OnlineChart({ timeframe, onTimeframeChange, ...props }: OnlineChartProps) {
+function OnlineChart(props: OnlineChartProps) {
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
 
   if (hasFailed) {
     return <UnavailableChart {...props} onRetry={() => setHasFailed(false)} />;
   }
+  const compactStyle = { height: COMPACT_HEIGHT * Math.max(props.fontScale, 1) };
   return (
-    <View style={styles[props.layout]}>
-      <ChartWebView
-        {...props}
-        initialTimeframe={timeframe}
-        onTimeframeChange={onTimeframeChange}
-        onError={handleError}
-      />
+    <View style={props.layout === 'compact' ? compactStyle : styles.full}>
+      <ChartWebView {...props} onError={handleError} />
     </View>
   );
 }
@@ -100,7 +101,6 @@ function UnavailableChart({ layout, levels, onRetry }: PriceChartProps & { onRet
 
 const styles = StyleSheet.create({
   full: { flex: 1 },
-  compact: { height: COMPACT_HEIGHT },
   notice: { gap: spacing.md, paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   emptyState: { flexGrow: 1 },
 });

@@ -25,3 +25,7 @@ export function parsePageMessage(data: string): v.InferOutput<typeof pageMessage
 export function serializeLevelsMessage(levels: ChartLevel[]): string {
   return JSON.stringify({ type: 'setLevels', levels });
 }
+
+export function serializeTimeframeMessage(timeframe: string): string {
+  return JSON.stringify({ type: 'setTimeframe', timeframe });
+}

@@ -137,6 +137,8 @@ async def test_cursor_pages_backwards_from_the_newest_candle(client, session):
         "/markets/candles?symbol=XAUUSD&timeframe=30m",
         "/chart?symbol=%22><script>",
         "/chart?theme=%22><script>",
+        "/chart?fontScale=nan",
+        "/chart?fontScale=3",
     ],
 )
 async def test_unknown_parameter_value_is_refused(client, url):

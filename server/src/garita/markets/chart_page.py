@@ -45,7 +45,13 @@ TIMEFRAME_LABELS = {
 
 
 def render_chart_page(
-    symbol: str, timeframe: Timeframe, theme: ChartTheme, layout: ChartLayout, hour_cycle: HourCycle
+    symbol: str,
+    timeframe: Timeframe,
+    *,
+    theme: ChartTheme,
+    layout: ChartLayout,
+    hour_cycle: HourCycle,
+    font_scale: float,
 ) -> HTMLResponse:
     context = {
         "instrument": get_instrument(symbol),
@@ -54,5 +60,6 @@ def render_chart_page(
         "theme": theme,
         "layout": layout,
         "hour_cycle": hour_cycle,
+        "font_scale": font_scale,
     }
     return render_page("chart.html", context, headers=CHART_PAGE_HEADERS)

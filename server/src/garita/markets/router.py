@@ -97,8 +97,11 @@ async def get_chart_page(
     theme: ChartTheme = ChartTheme.LIGHT,
     layout: ChartLayout = ChartLayout.FULL,
     hour_cycle: Annotated[HourCycle, Query(alias="hourCycle")] = HourCycle.H12,
+    font_scale: Annotated[float, Query(alias="fontScale", ge=0.5, le=2)] = 1,
 ) -> HTMLResponse:
-    return render_chart_page(symbol, timeframe, theme, layout, hour_cycle)
+    return render_chart_page(
+        symbol, timeframe, theme=theme, layout=layout, hour_cycle=hour_cycle, font_scale=font_scale
+    )
 
 
 @router.post("/ingest/quotes")

@@ -7,7 +7,7 @@
   </svg>
 {% endset -%}
 <!doctype html>
-<html lang="es-PR" data-theme="{{ theme }}">
+<html lang="es-PR" data-theme="{{ theme }}" style="--font-scale: {{ font_scale }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -2,6 +2,7 @@ import { LevelsPrimitive } from './levels.js';
 import {
   colors,
   fontFamily,
+  fontScale,
   formatPrice,
   hourCycle,
   isCompact,
@@ -23,7 +24,7 @@ const CHART_OPTIONS = {
     background: { color: colors.background },
     textColor: colors.text,
     fontFamily,
-    fontSize: 11,
+    fontSize: Math.round(11 * fontScale),
     // The page's footer holds the attribution and its link.
     attributionLogo: false,
   },
@@ -42,7 +43,7 @@ const CHART_OPTIONS = {
     borderVisible: false,
     entireTextOnly: true,
     // The top margin holds a level's label, and the bottom one the release markers.
-    scaleMargins: isCompact ? { top: 0.1, bottom: 0.16 } : { top: 0.07, bottom: 0.12 },
+    scaleMargins: isCompact ? { top: 0.1, bottom: 0.16 } : { top: 0.07, bottom: 0.12 * fontScale },
   },
   timeScale: {
     visible: !isCompact,

@@ -12,10 +12,11 @@ body {
 }
 
 body {
+  container-type: inline-size;
   display: flex;
   flex-direction: column;
-  font-size: 13px;
-  line-height: 18px;
+  font-size: calc(13px * var(--font-scale));
+  line-height: calc(18px * var(--font-scale));
   touch-action: pan-x pan-y;
   -webkit-user-select: none;
   user-select: none;
@@ -43,9 +44,16 @@ button:active {
   padding: 4px 20px 8px;
 }
 
+/* Four six-digit prices need this width, measured in the body's scaled font size. */
+@container (width < 21em) {
+  #legend {
+    grid-template-columns: repeat(2, 1fr);
+  }
+}
+
 #legend dt {
   color: var(--text-tertiary);
-  font-size: 12px;
+  font-size: calc(12px * var(--font-scale));
 }
 
 #legend dd {
@@ -105,15 +113,15 @@ button:active {
 }
 
 .state h1 {
-  font-size: 19px;
-  line-height: 24px;
+  font-size: calc(19px * var(--font-scale));
+  line-height: calc(24px * var(--font-scale));
   letter-spacing: -0.4px;
 }
 
 .state p {
   color: var(--text-tertiary);
-  font-size: 15px;
-  line-height: 22px;
+  font-size: calc(15px * var(--font-scale));
+  line-height: calc(22px * var(--font-scale));
 }
 
 [data-layout='compact'] .state svg {
@@ -126,7 +134,7 @@ button:active {
   border: 1px solid var(--positive);
   border-radius: 18px;
   color: var(--positive);
-  font-size: 15px;
+  font-size: calc(15px * var(--font-scale));
 }
 
 #release-menu {
@@ -146,7 +154,7 @@ button:active {
   display: block;
   width: 100%;
   padding: 10px 0;
-  font-size: 15px;
+  font-size: calc(15px * var(--font-scale));
   text-align: left;
 }
 
@@ -157,7 +165,7 @@ button:active {
 #release-menu small {
   display: block;
   color: var(--text-tertiary);
-  font-size: 13px;
+  font-size: calc(13px * var(--font-scale));
   font-weight: 500;
 }
 

@@ -1,8 +1,8 @@
-import { colors, fontFamily, formatPrice } from './page-options.js';
+import { colors, fontFamily, fontScale, formatPrice } from './page-options.js';
 
 const COLORS_BY_KIND = { support: colors.positive, resistance: colors.negative };
 const GUTTER = 20;
-const LABEL_HEIGHT = 16;
+const LABEL_HEIGHT = 16 * fontScale;
 const ZONE_OPACITY = 0.12;
 
 function formatLevelPrice(price) {
@@ -85,7 +85,7 @@ export class LevelsPrimitive {
   }
 
   #drawLabels(context, width) {
-    context.font = `700 12px ${fontFamily}`;
+    context.font = `700 ${12 * fontScale}px ${fontFamily}`;
     context.textBaseline = 'middle';
     context.lineJoin = 'round';
     context.lineWidth = 3;

@@ -63,9 +63,12 @@ function applyQuote(quote) {
 }
 
 function handleAppMessage(message) {
-  if (message.type !== 'setLevels') return;
-  view.levels.setLevels(message.levels);
-  container.setAttribute('aria-label', `${chartName}. ${view.levels.description}`);
+  if (message.type === 'setTimeframe') {
+    showTimeframe(message.timeframe);
+  } else if (message.type === 'setLevels') {
+    view.levels.setLevels(message.levels);
+    container.setAttribute('aria-label', `${chartName}. ${view.levels.description}`);
+  }
 }
 
 function startChart() {

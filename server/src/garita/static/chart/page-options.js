@@ -11,6 +11,7 @@ export const isCompact = dataset.layout === 'compact';
 export const priceDecimals = Number(dataset.priceDecimals);
 
 export const fontFamily = style.fontFamily;
+export const fontScale = Number(getToken('--font-scale'));
 export const colors = {
   background: getToken('--background'),
   divider: getToken('--divider'),

@@ -1,9 +1,9 @@
-import { colors } from './page-options.js';
+import { colors, fontScale } from './page-options.js';
 
 const { createSeriesMarkers, LineSeries } = window.LightweightCharts;
 
 const TAP_RADIUS = 22;
-const MIN_CANDLES_BETWEEN_LABELS = 6;
+const MIN_CANDLES_BETWEEN_LABELS = 6 * fontScale;
 const LANE_VALUE = 0;
 
 // Markers attach to a series. An invisible, constant one gives them a lane below the candles.
@@ -15,7 +15,7 @@ const LANE_OPTIONS = {
   crosshairMarkerVisible: false,
   autoscaleInfoProvider: () => ({
     priceRange: { minValue: LANE_VALUE, maxValue: LANE_VALUE + 1 },
-    margins: { above: 0, below: 22 },
+    margins: { above: 0, below: 22 * fontScale },
   }),
 };
 
