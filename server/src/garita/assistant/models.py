@@ -85,7 +85,15 @@ class AnswerReport(Base):
     """Holds a copy of the exchange, so that it outlives the conversation but not the account."""
 
     __tablename__ = "answer_reports"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(
+            "ix_answer_reports_pending",
+            "created_at",
+            "id",
+            postgresql_where=text("reviewed_at IS NULL"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[OwnerId] = mapped_column(index=True)
