@@ -50,4 +50,4 @@ def render_page(
 
 
 def render_error_page(error: DomainError) -> HTMLResponse:
-    return render_page("error.html", {"message": error.message}, status_code=error.status_code)
+    return render_page("error.html", {"error": error}, status_code=error.status_code)

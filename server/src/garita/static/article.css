@@ -35,8 +35,10 @@
   margin-left: 8px;
   color: var(--premium);
 }
+.article .article-store-hint {
+  margin-top: 12px;
+  text-align: center;
+}
 .article .article-disclaimer {
   margin-top: 28px;
-  padding-top: 16px;
-  border-top: 1px solid var(--divider);
 }

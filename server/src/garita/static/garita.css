@@ -25,52 +25,38 @@
   src: url('vendor/fonts/JetBrainsMono_500Medium.ttf');
 }
 
+/*
+ * Each token holds its light value, then its dark one. A switch set to `initial` yields its value,
+ * and an empty switch yields nothing. light-dark() would not do: the chart reads these as colours.
+ */
 :root {
-  color-scheme: light;
-  --background: #ffffff;
-  --surface-variant: #f4f6f5;
-  --divider: #e6eae8;
-  --outline-variant: #cdd3d0;
-  --outline: #858e89;
-  --text-primary: #0f1311;
-  --text-secondary: #3a423e;
-  --text-tertiary: #646d68;
+  color-scheme: var(--light, light) var(--dark, dark);
+  --light: initial;
+  --dark: ;
+  --background: var(--light, #ffffff) var(--dark, #000000);
+  --surface-variant: var(--light, #f4f6f5) var(--dark, #141716);
+  --divider: var(--light, #e6eae8) var(--dark, #1f2422);
+  --outline-variant: var(--light, #cdd3d0) var(--dark, #363d39);
+  --outline: var(--light, #858e89) var(--dark, #66706a);
+  --text-primary: var(--light, #0f1311) var(--dark, #eef1ef);
+  --text-secondary: var(--light, #3a423e) var(--dark, #bac2bd);
+  --text-tertiary: var(--light, #646d68) var(--dark, #8c9690);
   --primary: #19d97a;
   --on-primary: #04140b;
-  --positive: #007a45;
-  --negative: #c2410c;
-  --premium: #8a6100;
+  --positive: var(--light, #007a45) var(--dark, #19d97a);
+  --negative: var(--light, #c2410c) var(--dark, #ff7a45);
+  --premium: var(--light, #8a6100) var(--dark, #f2c14e);
 }
 @media (prefers-color-scheme: dark) {
   :root:not([data-theme]) {
-    color-scheme: dark;
-    --background: #000000;
-    --surface-variant: #141716;
-    --divider: #1f2422;
-    --outline-variant: #363d39;
-    --outline: #66706a;
-    --text-primary: #eef1ef;
-    --text-secondary: #bac2bd;
-    --text-tertiary: #8c9690;
-    --positive: #19d97a;
-    --negative: #ff7a45;
-    --premium: #f2c14e;
+    --light: ;
+    --dark: initial;
   }
 }
 /* A page inside the app follows the app's theme instead of the system's. */
 :root[data-theme='dark'] {
-  color-scheme: dark;
-  --background: #000000;
-  --surface-variant: #141716;
-  --divider: #1f2422;
-  --outline-variant: #363d39;
-  --outline: #66706a;
-  --text-primary: #eef1ef;
-  --text-secondary: #bac2bd;
-  --text-tertiary: #8c9690;
-  --positive: #19d97a;
-  --negative: #ff7a45;
-  --premium: #f2c14e;
+  --light: ;
+  --dark: initial;
 }
 
 * {
@@ -133,6 +119,28 @@ a {
   letter-spacing: -0.7px;
   text-decoration: none;
 }
+.page-links {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 20px;
+  margin-top: 40px;
+  padding-top: 8px;
+  border-top: 1px solid var(--divider);
+}
+.page-links a {
+  padding: 12px 0;
+  color: var(--text-tertiary);
+  font-size: 13px;
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.prose + .actions {
+  margin-top: 24px;
+}
 .brand img {
   width: 32px;
   height: 32px;
@@ -160,9 +168,6 @@ a {
   line-height: 16px;
   letter-spacing: 0.6px;
   text-transform: uppercase;
-}
-.mono {
-  font-family: 'JetBrains Mono', monospace;
 }
 
 .button,
@@ -260,6 +265,20 @@ textarea {
   color: inherit;
   font: inherit;
 }
+/* iOS zooms in on a focused field whose text is smaller. */
+@media (pointer: coarse) {
+  input,
+  select,
+  textarea {
+    font-size: 16px;
+  }
+}
+::placeholder {
+  color: var(--text-tertiary);
+}
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
 textarea {
   min-height: 96px;
   resize: vertical;
@@ -272,23 +291,29 @@ input:is([type='checkbox'], [type='radio']) {
 }
 [aria-invalid='true'] {
   border-color: var(--negative);
+  outline-color: var(--negative);
 }
 
 .notice {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 4px;
   margin: 0;
   padding: 12px 16px;
-  border-left: 3px solid var(--outline);
+  border: 1px solid transparent;
   border-radius: 12px;
   background: var(--surface-variant);
 }
 .notice-success {
-  border-color: var(--positive);
+  --tone: var(--positive);
 }
 .notice-warning {
-  border-color: var(--premium);
+  --tone: var(--premium);
 }
 .notice-danger {
-  border-color: var(--negative);
+  --tone: var(--negative);
+}
+:is(.notice-success, .notice-warning, .notice-danger) {
+  border-color: color-mix(in srgb, var(--tone) 45%, transparent);
+  background: color-mix(in srgb, var(--tone) 8%, transparent);
 }

@@ -1,6 +1,7 @@
 {% extends "page.html" %}
-{% block title %}Error{% endblock %}
+{% block title %}{{ "Página no encontrada" if error.status_code == 404 else "No pudimos continuar" }}{% endblock %}
 {% block content %}
-  <h1>No pudimos continuar</h1>
-  <p>{{ message }}</p>
+  <h1>{{ self.title() }}</h1>
+  <p class="prose">{{ error.message }}</p>
+  <div class="actions"><a class="button" href="garita://">Abrir la app de Garita</a></div>
 {% endblock %}

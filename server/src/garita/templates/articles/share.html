@@ -27,6 +27,7 @@
     <p class="caption">{{ article.author_role }} · {{ article.reading_minutes }} min de lectura</p>
     <p class="prose">{{ article.summary }}</p>
     <a class="button" href="garita://articles/{{ article.id }}">Leer en la app de Garita</a>
+    <p class="caption article-store-hint">¿No la tienes? Busca Garita en App Store o en Google Play.</p>
     <p class="caption article-disclaimer">
       Contenido educativo. No es asesoría financiera. Operar implica riesgo de pérdida.
     </p>
