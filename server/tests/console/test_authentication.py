@@ -2,16 +2,10 @@ import re
 from uuid import uuid4
 
 import pytest
-from starlette.routing import Route
 
 from garita.console.app import VIEWS
 from tests.factories.accounts import PASSWORD, create_user
-from tests.helpers.console import ConsoleClient, parse_page
-
-
-def list_console_routes(app):
-    console_mount = next(route for route in app.routes if getattr(route, "name", "") == "admin")
-    return [route for route in console_mount.routes if isinstance(route, Route)]
+from tests.helpers.console import ConsoleClient, list_console_routes, parse_page
 
 
 async def test_every_console_route_sends_a_guest_to_sign_in(app, client):
@@ -93,3 +87,12 @@ def test_section_has_a_description(view):
 @pytest.mark.parametrize("view", [view for view in VIEWS if getattr(view, "can_edit", False)])
 async def test_malformed_record_key_is_not_found(console, view):
     assert (await console.get(f"/{view.identity}/edit/42")).status_code == 404
+
+
+async def test_sign_in_returns_to_the_requested_page(client, editor):
+    console = ConsoleClient(client)
+    await console.get("/releases")
+
+    response = await console.submit("/login", {"email": editor.email, "password": PASSWORD})
+
+    assert response.url.path == "/console/releases"

@@ -1,4 +1,5 @@
 from selectolax.lexbor import LexborHTMLParser
+from starlette.routing import Route
 
 from tests.factories.accounts import PASSWORD
 
@@ -41,3 +42,8 @@ async def sign_in_to_console(client, email):
     response = await console.submit("/login", {"email": email, "password": PASSWORD})
     response.raise_for_status()
     return console
+
+
+def list_console_routes(app):
+    console_mount = next(route for route in app.routes if getattr(route, "name", "") == "admin")
+    return [route for route in console_mount.routes if isinstance(route, Route)]

@@ -35,6 +35,8 @@ class ApiKeyView(ServiceModelView, model=ApiKey):
     can_edit = False
     create_label = "Nueva clave"
     remove_label = "Revocar"
+    removal_warning = "La fuente que la usa ya no podrá enviar datos. No se puede deshacer."
+    empty_message = "Todavía no hay claves. Crea una para cada fuente de datos."
 
     async def create_record(
         self, request: Request, session: AsyncSession, values: dict[str, Any]

@@ -3,7 +3,6 @@
 from pathlib import Path
 
 from fastapi import FastAPI
-from sqladmin import Admin
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.exceptions import HTTPException
@@ -32,6 +31,7 @@ from garita.console.headers import PrivateHeadersMiddleware
 from garita.console.markets.views import VIEWS as MARKETS_VIEWS
 from garita.console.sections import ConsoleSection
 from garita.console.snapshots.views import VIEWS as SNAPSHOTS_VIEWS
+from garita.console.start_page import AdminWithStartPage
 from garita.console.support.views import VIEWS as SUPPORT_VIEWS
 from garita.core.database import Database
 from garita.core.error_handlers import convert_to_domain_error
@@ -40,6 +40,8 @@ from garita.core.settings import Settings
 
 CONSOLE_PATH = "/console"
 MENU_CATEGORIES = ("Contenido", "Calendario", "Mercados", "Miembros", "Ajustes")
+EXPANDED_CATEGORIES = ("Contenido", "Calendario")
+"""The menu collapses the others, except that of the current page."""
 
 VIEWS: list[type[ConsoleSection]] = [
     *ARTICLES_VIEWS,
@@ -58,7 +60,7 @@ VIEWS: list[type[ConsoleSection]] = [
 
 def mount_console(app: FastAPI, settings: Settings, database: Database) -> None:
     authentication = EditorAuthentication(settings, CONSOLE_PATH)
-    console = Admin(
+    console = AdminWithStartPage(
         app,
         # SQLAdmin reconfigures the session factory that it receives, so it gets its own.
         session_maker=async_sessionmaker(database.engine),
@@ -70,7 +72,9 @@ def mount_console(app: FastAPI, settings: Settings, database: Database) -> None:
     )
     authentication.templates = console.templates
     console.templates.env.globals.update(
-        get_csrf_token=get_csrf_token, menu_categories=MENU_CATEGORIES
+        get_csrf_token=get_csrf_token,
+        menu_categories=MENU_CATEGORIES,
+        expanded_categories=EXPANDED_CATEGORIES,
     )
     console.templates.env.filters.update(
         format_badge=format_badge,

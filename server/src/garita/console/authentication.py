@@ -23,6 +23,9 @@ from garita.core.settings import Settings
 
 COOKIE_LIFETIME = timedelta(days=14)
 TOKEN_KEY = "token"
+RETURN_PATH_KEY = "return_path"
+MAX_RETURN_PATH_LENGTH = 200
+"""The path is kept in the session cookie, whose size browsers limit."""
 
 
 class EditorAuthentication(AuthenticationBackend):
@@ -49,9 +52,10 @@ class EditorAuthentication(AuthenticationBackend):
             return await self.templates.TemplateResponse(
                 request, "sqladmin/login.html", context, error.status_code
             )
+        return_path = request.session.get(RETURN_PATH_KEY)
         request.session.clear()
         request.session[TOKEN_KEY] = token
-        return True
+        return RedirectResponse(return_path or request.url_for("admin:index"), 303)
 
     async def logout(self, request: Request) -> Response | bool:
         if request.method != "POST":
@@ -67,6 +71,8 @@ class EditorAuthentication(AuthenticationBackend):
         async with begin_session(request) as session:
             auth_session = await _find_console_session(request, session)
         if auth_session is None or not auth_session.user.is_editor:
+            if request.method == "GET" and len(request.url.path) <= MAX_RETURN_PATH_LENGTH:
+                request.session[RETURN_PATH_KEY] = request.url.path
             return False
         request.state.editor = auth_session.user
         await verify_csrf_token(request)

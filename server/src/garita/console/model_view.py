@@ -35,6 +35,8 @@ class ServiceModelView(ConsoleSection, ModelView):
     create_label: ClassVar[str] = "Crear"
     remove_label: ClassVar[str | None] = None
     """Label of the button that calls remove_record. None hides it."""
+    removal_warning: ClassVar[str] = "No se puede deshacer."
+    empty_message: ClassVar[str] = "Todavía no hay nada aquí."
 
     can_delete = False
     can_export = False
@@ -126,7 +128,8 @@ class ServiceModelView(ConsoleSection, ModelView):
             Flash.error(request, error.message)
         else:
             Flash.success(request, SAVED_MESSAGE)
-        return RedirectResponse(request.url_for("admin:list", identity=self.identity), 303)
+        list_url = request.url_for("admin:list", identity=self.identity)
+        return RedirectResponse(list_url.replace(query=request.url.query), 303)
 
     @asynccontextmanager
     async def _begin_save(

@@ -69,6 +69,8 @@ class GrantView(ServiceModelView, model=ComplimentaryGrant):
     can_edit = False
     create_label = "Conceder Premium"
     remove_label = "Revocar"
+    removal_warning = "La cortesía termina ahora. Una suscripción de la tienda no cambia."
+    empty_message = "Todavía no hay cortesías."
 
     async def create_record(
         self, request: Request, session: AsyncSession, values: dict[str, Any]
@@ -104,6 +106,7 @@ class SubscriptionView(ServiceModelView, model=Subscription):
     }
     column_searchable_list = ["user.email"]
     column_default_sort = ("observed_at", True)
+    empty_message = "Las tiendas todavía no han informado de ninguna suscripción."
 
     can_create = False
     can_edit = False

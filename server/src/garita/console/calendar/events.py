@@ -108,9 +108,8 @@ class EventView(ServiceModelView, model=EconomicEvent):
             Flash.error(request, error.message)
         else:
             Flash.success(request, success_message)
-        return RedirectResponse(
-            request.url_for("admin:edit", identity=self.identity, pk=event_id), 303
-        )
+        edit_url = request.url_for("admin:edit", identity=self.identity, pk=event_id)
+        return RedirectResponse(edit_url.replace(query=request.url.query), 303)
 
 
 def _read_week(request: Request) -> date:

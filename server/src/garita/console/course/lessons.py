@@ -63,6 +63,7 @@ class LessonView(ServiceModelView, model=Lesson):
     create_template = edit_template = "course/lesson.html"
     create_label = "Nueva lección"
     remove_label = "Eliminar"
+    removal_warning = "También se borra el progreso de los miembros en ella. No se puede deshacer."
 
     async def scaffold_form(self, rules: object = None) -> type[ConsoleForm]:
         async with self.session_maker() as session:

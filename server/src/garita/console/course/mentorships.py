@@ -47,6 +47,7 @@ class MentorshipView(ServiceModelView, model=MentorshipSession):
     form = MentorshipForm
     create_label = "Nueva mentoría"
     remove_label = "Eliminar"
+    empty_message = "Todavía no hay mentorías en la agenda."
 
     async def create_record(
         self, request: Request, session: AsyncSession, values: dict[str, Any]

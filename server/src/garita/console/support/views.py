@@ -63,6 +63,7 @@ class TicketView(ServiceModelView, model=SupportTicket):
     form = AnswerForm
     can_create = False
     edit_template = "support/ticket.html"
+    empty_message = "Ningún miembro ha escrito todavía."
 
     def get_form_values(self, record: SupportTicket) -> dict[str, Any]:
         return {"reply": record.reply, "is_closed": record.status is TicketStatus.CLOSED}

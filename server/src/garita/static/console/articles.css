@@ -3,7 +3,7 @@ html {
   scroll-padding-bottom: 88px;
 }
 
-.console .form {
+.article-form {
   max-width: none;
 }
 .editor-columns {
@@ -20,6 +20,7 @@ html {
 .editor-actions {
   position: sticky;
   bottom: 0;
+  z-index: 2;
   padding: 12px 0;
   border-top: 1px solid var(--divider);
   background: var(--background);
@@ -27,12 +28,6 @@ html {
 .editor-columns .article-cover {
   margin: 0;
   border-radius: 12px;
-}
-.page-header .badge {
-  margin-right: 6px;
-}
-.field-invalid trix-editor {
-  border-color: var(--negative);
 }
 #title {
   font-size: 19px;
@@ -50,7 +45,6 @@ html {
   vertical-align: top;
 }
 .levels table {
-  min-width: 520px;
   table-layout: fixed;
 }
 
@@ -58,7 +52,6 @@ html {
   display: flex;
   align-items: center;
   gap: 14px;
-  min-width: 280px;
 }
 .article-cell > :first-child {
   flex: none;
@@ -77,9 +70,6 @@ html {
 .article-cell p {
   margin: 2px 0 0;
 }
-.article-date {
-  white-space: nowrap;
-}
 
 .article-preview {
   max-width: 430px;
@@ -91,5 +81,19 @@ html {
 @media (max-width: 1100px) {
   .editor-columns {
     grid-template-columns: minmax(0, 1fr);
+  }
+}
+@media (max-width: 1000px) {
+  .levels tr {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+    gap: 0;
+  }
+}
+@media (max-width: 600px) {
+  .editor-actions > button {
+    flex: 1 1 40%;
+    padding: 0 8px;
   }
 }

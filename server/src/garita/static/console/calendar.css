@@ -1,6 +1,3 @@
-.no-wrap {
-  white-space: nowrap;
-}
 .day-row th {
   padding-top: 28px;
   color: var(--text-primary);
@@ -35,7 +32,7 @@ kbd {
   letter-spacing: -0.4px;
 }
 .week-toolbar input {
-  width: auto;
+  width: 160px;
 }
 
 .due-group {
@@ -77,12 +74,10 @@ kbd {
   font-size: 19px;
   letter-spacing: -0.4px;
 }
-.release-row dl,
-.import-counts dd {
+.release-row dl {
   margin: 0;
 }
-.release-row dt,
-.import-counts dt {
+.release-row dt {
   color: var(--text-tertiary);
   font-size: 13px;
   line-height: 18px;
@@ -109,32 +104,22 @@ kbd {
   font-size: 15px;
   text-align: right;
 }
-.release-row [aria-invalid]:focus-visible {
-  outline-color: var(--negative);
-}
 .release-summary input:not([tabindex]) {
   border-color: var(--outline-variant);
 }
 
-.import-counts {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
-  gap: 12px;
-  margin: 0 0 16px;
+@media (hover: none) {
+  .keyboard-hint {
+    display: none;
+  }
 }
-.import-counts div {
-  padding: 16px;
-  border-radius: 20px;
-  background: var(--surface-variant);
-}
-.import-counts dd {
-  font-size: 30px;
-  font-weight: 700;
-  line-height: 36px;
-  letter-spacing: -1.1px;
-}
-
 @media (max-width: 1000px) {
+  .day-row {
+    padding-top: 0;
+  }
+  .week-toolbar strong {
+    width: 100%;
+  }
   .release-row {
     grid-template-columns: repeat(3, minmax(0, 1fr));
   }

@@ -1,60 +1,40 @@
+@import 'menu.css';
+@import 'fields.css';
+@import 'tables.css';
+
 .console {
   display: grid;
   grid-template-columns: 248px minmax(0, 1fr);
   min-height: 100vh;
 }
 .console > main {
+  grid-column: 2;
+  width: 100%;
   max-width: 1180px;
+  margin: 0 auto;
   padding: 32px 40px 64px;
 }
 .console > main > .notice {
   margin-bottom: 16px;
 }
+.console > main:has(> .form:not(.article-form)) > .notice {
+  max-width: 760px;
+}
 
-.sidebar {
-  position: sticky;
-  top: 0;
-  display: flex;
-  flex-direction: column;
-  height: 100vh;
-  padding: 24px 12px 12px;
-  overflow-y: auto;
-  border-right: 1px solid var(--divider);
-}
-.sidebar .brand {
-  padding: 0 12px;
-}
-.sidebar .overline {
-  margin: 16px 12px 4px;
-}
-.sidebar > a:not(.brand) {
-  display: flex;
+.back-link {
+  display: inline-flex;
   align-items: center;
-  gap: 10px;
-  padding: 5px 12px;
-  border-radius: 12px;
-  color: var(--text-secondary);
+  gap: 4px;
+  min-height: 44px;
+  margin: -24px 0 -4px;
+  color: var(--text-tertiary);
   font-size: 14px;
   font-weight: 600;
   text-decoration: none;
 }
-.sidebar > a i {
-  font-size: 18px;
+.back-link:hover {
+  color: var(--text-primary);
 }
-.sidebar > a:not(.brand):is(:hover, [aria-current]) {
-  background: var(--surface-variant);
-}
-.sidebar > a:not(.brand)[aria-current] {
-  color: var(--positive);
-}
-.sign-out {
-  margin-top: auto;
-  padding: 16px 4px 0;
-}
-.sign-out p {
-  margin: 0 8px;
-}
-
 .page-header {
   display: flex;
   flex-wrap: wrap;
@@ -66,7 +46,18 @@
 .page-header p {
   margin: 0;
 }
-.actions,
+.page-header > div {
+  min-width: 0;
+}
+.page-header > :first-child {
+  flex: 1 1 200px;
+}
+.page-header .actions:empty {
+  display: none;
+}
+.page-header .badge {
+  margin-right: 6px;
+}
 .toolbar,
 .pagination {
   display: flex;
@@ -78,6 +69,7 @@
   margin-bottom: 12px;
 }
 .toolbar input {
+  flex: 1 1 160px;
   max-width: 320px;
 }
 .toolbar select {
@@ -89,15 +81,10 @@
 .pagination .caption {
   margin-right: auto;
 }
-.field-row {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
-  gap: 20px;
-}
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(230px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
   gap: 12px;
 }
 .tile {
@@ -110,55 +97,69 @@
   color: inherit;
   text-decoration: none;
 }
+.tile:hover,
+a.stat:hover {
+  background: var(--divider);
+}
 .tile i {
   margin-bottom: 6px;
   color: var(--positive);
   font-size: 22px;
 }
 
-.table-frame {
-  overflow-x: auto;
+.stats {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  gap: 12px;
+  margin-bottom: 16px;
 }
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
-}
-th,
-td {
-  padding: 12px 16px 12px 0;
-  border-bottom: 1px solid var(--divider);
-  text-align: left;
-}
-td {
-  color: var(--text-secondary);
-}
-th {
-  color: var(--text-tertiary);
-  font-size: 13px;
-  font-weight: 600;
-  white-space: nowrap;
-}
-.row-link {
-  color: var(--text-primary);
-  font-weight: 700;
+.stat {
+  display: grid;
+  align-content: space-between;
+  gap: 4px;
+  padding: 16px;
+  border: 1px solid var(--divider);
+  border-radius: 20px;
+  color: inherit;
   text-decoration: none;
 }
-.row-link:hover {
-  color: var(--positive);
+.stat strong {
+  font-size: 30px;
+  line-height: 36px;
+  letter-spacing: -1.1px;
 }
-.row-action {
-  padding: 0;
-  text-align: right;
-}
-.empty {
-  padding: 48px 20px;
-  border-radius: 20px;
-  background: var(--surface-variant);
-  color: var(--text-tertiary);
-  text-align: center;
+.snapshot {
+  max-width: 760px;
 }
 
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  padding: 56px 20px;
+  border: 1px solid var(--divider);
+  border-radius: 20px;
+  color: var(--text-secondary);
+  text-align: center;
+}
+.empty > i {
+  width: 64px;
+  border-radius: 20px;
+  background: var(--surface-variant);
+  color: var(--positive);
+  font-size: 30px;
+  line-height: 64px;
+}
+.empty p {
+  margin: 0;
+}
+
+/* Flash.info carries a secret to copy. */
+.notice-primary span {
+  font-family: 'JetBrains Mono', monospace;
+  overflow-wrap: anywhere;
+  user-select: all;
+}
 .quoted-text {
   max-width: 760px;
   white-space: pre-wrap;
@@ -166,7 +167,8 @@ th {
 }
 
 .badge {
-  padding: 2px 10px;
+  display: inline-block;
+  padding: 0 10px;
   border: 1px solid var(--outline-variant);
   border-radius: 999px;
   font-size: 13px;
@@ -186,45 +188,26 @@ th {
   color: var(--negative);
 }
 
-input[type='file']::file-selector-button {
-  margin-right: 12px;
-  padding: 4px 12px;
-  border: 0;
-  border-radius: 999px;
-  background: var(--surface-variant);
+#confirmation {
+  width: 440px;
+  padding: 24px;
+  border: 1px solid var(--outline-variant);
+  border-radius: 28px;
+  background: var(--background);
   color: inherit;
-  font: inherit;
-  font-weight: 700;
 }
-
-.field trix-editor {
-  min-height: 320px;
-  padding: 14px;
-  border-color: var(--outline);
-  border-radius: 12px;
-  font-size: 17px;
-  line-height: 27px;
+#confirmation h2 {
+  margin: 0;
 }
-.field trix-editor > :first-child {
-  margin-top: 0;
+#confirmation p {
+  margin: 8px 0 24px;
+  color: var(--text-secondary);
 }
-.field trix-toolbar .trix-button-group {
-  margin-bottom: 4px;
-  overflow: hidden;
-  border-color: var(--outline-variant);
-  border-radius: 12px;
-  background: #ffffff;
+#confirmation .actions {
+  justify-content: flex-end;
 }
-.field trix-toolbar .trix-button {
-  border-bottom: 0;
-}
-.field trix-toolbar :is(.trix-button-group--file-tools, .trix-button--icon-code) {
-  display: none;
-}
-.field trix-toolbar .trix-dialog input {
-  width: auto;
-  min-height: 0;
-  color: #0f1311;
+::backdrop {
+  background: rgb(0 0 0 / 55%);
 }
 
 @media (max-width: 800px) {
@@ -232,25 +215,22 @@ input[type='file']::file-selector-button {
     display: block;
   }
   .console > main {
-    padding: 20px;
+    padding: 24px 20px 48px;
   }
-  .sidebar {
-    position: static;
-    flex-direction: row;
-    align-items: center;
-    height: auto;
-    padding: 8px;
-    overflow-x: auto;
-    border-right: 0;
-    border-bottom: 1px solid var(--divider);
-    white-space: nowrap;
+  .toolbar input {
+    max-width: none;
   }
-  .sidebar .overline,
-  .sign-out p {
+  .toolbar:has(select) input {
+    flex-basis: 100%;
+  }
+  .toolbar select {
+    flex: 1;
+    min-width: 0;
+  }
+  .tiles {
+    grid-template-columns: repeat(auto-fill, minmax(130px, 1fr));
+  }
+  .tile .caption {
     display: none;
-  }
-  .sign-out {
-    margin: 0;
-    padding: 0;
   }
 }

@@ -1,9 +1,10 @@
 {% extends "console/layout.html" %}
-{% from "console/macros.html" import csrf_input, render_field, render_form_errors, rich_text_assets %}
+{% from "console/macros.html" import back_link, confirmed_action, csrf_input, render_field, render_form_errors, rich_text_assets %}
 {% from "articles/macros.html" import status_badge, stylesheets %}
 
 {% block head %}{{ stylesheets() }}{{ rich_text_assets() }}{% endblock %}
 
+{% block back_link %}{{ back_link(url_for("admin:view-articles"), "Artículos") }}{% endblock %}
 {% block heading %}{{ "Editar artículo" if article else "Nuevo artículo" }}{% endblock %}
 
 {% block subheading %}
@@ -19,17 +20,14 @@
     {% if article.status == "published" %}
       <a class="button-text" href="{{ article.share_path }}" target="_blank">Abrir enlace público</a>
     {% endif %}
-    <form method="post" action="{{ url_for('admin:view-article-remove', article_id=article.id) }}"
-          data-confirm="¿Eliminar el artículo? No se puede deshacer.">
-      {{ csrf_input(request) }}
-      <button class="button-text button-danger">Eliminar</button>
-    </form>
+    {{ confirmed_action(request, url_for("admin:view-article-remove", article_id=article.id), "Eliminar", "¿Eliminar «" ~ article.title ~ "»?",
+                        "También sale de los guardados de los lectores. No se puede deshacer.") }}
   {% endif %}
 {% endblock %}
 
 {% block content %}
   {% set form_url = url_for("admin:view-article-edit", article_id=article.id) if article else url_for("admin:view-article-create") %}
-  <form class="form" method="post" action="{{ form_url }}" enctype="multipart/form-data" data-warn-unsaved>
+  <form class="form article-form" method="post" action="{{ form_url }}" enctype="multipart/form-data" data-warn-unsaved>
     {{ csrf_input(request) }}{{ form.article_id() }}{{ form.version() }}{{ form.cover_id() }}
     {{ render_form_errors(form) }}
     {% if is_stale %}
@@ -68,7 +66,7 @@
     <div class="actions editor-actions">
       {% if article and article.status == "published" %}
         <button class="button" name="status" value="published">Guardar cambios</button>
-        <button class="button-outline" name="status" value="draft" data-confirm="¿Retirar el artículo? Los lectores dejarán de verlo.">Retirar</button>
+        <button class="button-outline" name="status" value="draft" data-confirm="¿Retirar el artículo?" data-confirm-detail="Los lectores dejarán de verlo.">Retirar</button>
       {% elif article and article.status == "scheduled" %}
         <button class="button" name="status" value="scheduled">Guardar cambios</button>
         <button class="button-outline" name="status" value="published">Publicar ahora</button>

@@ -16,7 +16,7 @@
           {% set level_number = loop.index %}
           <tr>
             {% for field in level %}
-              <td>
+              <td data-label="{{ field.label.text }}">
                 {{ field(aria_label=field.label.text ~ " del nivel " ~ level_number, aria_invalid="true" if field.errors else "false") }}
                 {% if field.errors %}<p class="field-error">{{ field.errors | first }}</p>{% endif %}
               </td>

@@ -1,4 +1,5 @@
 {% extends "console/layout.html" %}
+{% from "console/macros.html" import empty_state, filter_select, no_matches, search_input %}
 {% from "articles/macros.html" import status_badge, stylesheets %}
 
 {% block head %}{{ stylesheets() }}{% endblock %}
@@ -7,13 +8,8 @@
 
 {% block content %}
   <form class="toolbar" method="get" role="search">
-    <input type="search" name="search" aria-label="Buscar" placeholder="Buscar" value="{{ request.query_params.get('search', '') }}">
-    <select name="status" aria-label="Estado" data-submit-on-change>
-      <option value="">Estado: todo</option>
-      {% for status, label in labels.STATUS_LABELS.items() %}
-        <option value="{{ status }}" {{ "selected" if request.query_params.get("status") == status }}>{{ label }}</option>
-      {% endfor %}
-    </select>
+    {{ search_input(request) }}
+    {{ filter_select(request, "status", "Estado", labels.STATUS_LABELS.items()) }}
     <button class="button-outline">Buscar</button>
   </form>
 
@@ -26,7 +22,7 @@
         <tbody>
           {% for article in articles %}
             <tr>
-              <td>
+              <td class="row-title">
                 <div class="article-cell">
                   {% if article.cover_id %}
                     <img src="{{ article.cover_thumbnail_url }}" alt="" loading="lazy">
@@ -43,7 +39,7 @@
                 </div>
               </td>
               <td>{{ status_badge(article, labels) }}</td>
-              <td class="article-date">{{ article.published_at | format_instant if article.published_at else "–" }}</td>
+              <td class="no-wrap">{{ article.published_at | format_instant if article.published_at else "–" }}</td>
             </tr>
           {% endfor %}
         </tbody>
@@ -54,7 +50,9 @@
       {% if "cursor" in request.query_params %}<a class="button-outline" href="{{ request.url.remove_query_params('cursor') }}">Volver al principio</a>{% endif %}
       {% if next_cursor %}<a class="button-outline" href="{{ request.url.include_query_params(cursor=next_cursor) }}">Siguiente</a>{% endif %}
     </footer>
+  {% elif request.query_params.values() | select | list %}
+    {{ no_matches(request) }}
   {% else %}
-    <p class="empty">{{ "Nada coincide con esta búsqueda." if request.query_params else "Todavía no hay artículos. Escribe el primero." }}</p>
+    {{ empty_state("ti ti-news", "Todavía no hay artículos.", "Escribir el primero", url_for("admin:view-article-create")) }}
   {% endif %}
 {% endblock %}

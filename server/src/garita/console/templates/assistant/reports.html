@@ -1,5 +1,5 @@
 {% extends "console/layout.html" %}
-{% from "console/macros.html" import csrf_input %}
+{% from "console/macros.html" import csrf_input, empty_state %}
 
 {% block head %}<link rel="stylesheet" href="/static/console/answer-reports.css">{% endblock %}
 
@@ -28,7 +28,7 @@
       {% endif %}
     </article>
   {% else %}
-    <p class="empty">{{ "Todavía no hay respuestas revisadas." if is_reviewed else "No hay respuestas pendientes de revisión." }}</p>
+    {{ empty_state("ti ti-flag", "Todavía no hay respuestas revisadas." if is_reviewed else "No hay respuestas pendientes de revisión.") }}
   {% endfor %}
   {% if next_cursor %}
     <footer class="pagination">

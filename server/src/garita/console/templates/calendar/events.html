@@ -1,7 +1,10 @@
 {% extends "sqladmin/list.html" %}
+{% from "console/macros.html" import empty_state, keep_query %}
 {% from "calendar/macros.html" import calendar_styles, day_row, importance_meter, status_badge with context %}
 
 {% block head %}{{ calendar_styles() }}{% endblock %}
+
+{% block create_query %}?week={{ week }}{% endblock %}
 
 {% block content %}
   {% if unreviewed_count %}
@@ -12,6 +15,7 @@
   <form class="toolbar week-toolbar" method="get">
     <strong>Semana del {{ week | format_date }}</strong>
     <a class="button-outline" href="?week={{ previous_week }}">Anterior</a>
+    <a class="button-outline" href="{{ request.url.path }}">Hoy</a>
     <a class="button-outline" href="?week={{ next_week }}">Siguiente</a>
     <input type="date" name="week" value="{{ week }}" aria-label="Fecha">
     <button class="button-outline">Ir</button>
@@ -33,11 +37,11 @@
             <tr>
               <td class="no-wrap">{{ format_time(event.schedule) }}</td>
               <td class="no-wrap">{{ get_country_name(event.country) }}</td>
-              <td><a class="row-link" href="{{ url_for('admin:edit', identity=model_view.identity, pk=event.id) }}">{{ event.title }}</a></td>
+              <td class="row-title"><a class="row-link" href="{{ keep_query(request, url_for('admin:edit', identity=model_view.identity, pk=event.id)) }}">{{ event.title }}</a></td>
               <td>{{ importance_meter(event.importance) }}</td>
-              <td>{{ event.previous or "–" }}</td>
-              <td>{{ event.consensus or "–" }}</td>
-              <td><strong>{{ event.actual or "–" }}</strong></td>
+              <td data-label="Anterior">{{ event.previous or "–" }}</td>
+              <td data-label="Consenso">{{ event.consensus or "–" }}</td>
+              <td data-label="Actual"><strong>{{ event.actual or "–" }}</strong></td>
               <td>{{ status_badge(event) }}</td>
             </tr>
           {% endfor %}
@@ -45,6 +49,6 @@
       </table>
     </div>
   {% else %}
-    <p class="empty">Esta semana no tiene eventos. <a href="{{ url_for('admin:view-calendar-import') }}">Impórtala</a> o crea un evento.</p>
+    {{ empty_state(model_view.icon, "Esta semana no tiene eventos.", "Importar semana", url_for("admin:view-calendar-import")) }}
   {% endif %}
 {% endblock %}

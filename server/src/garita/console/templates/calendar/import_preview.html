@@ -1,5 +1,5 @@
 {% extends "console/layout.html" %}
-{% from "console/macros.html" import csrf_input %}
+{% from "console/macros.html" import csrf_input, stat %}
 {% from "calendar/macros.html" import calendar_styles, day_row, importance_meter with context %}
 
 {% block head %}{{ calendar_styles() }}{% endblock %}
@@ -18,12 +18,12 @@
 {% endblock %}
 
 {% block content %}
-  <dl class="import-counts">
-    <div><dt>Nuevos</dt><dd>{{ plan.new_events | length }}</dd></div>
-    <div><dt>Con cambios</dt><dd>{{ plan.changed_events | length }}</dd></div>
-    <div><dt>Sin cambios</dt><dd>{{ plan.unchanged_count }}</dd></div>
-    <div><dt>Títulos por revisar</dt><dd>{{ plan.unreviewed_indicators | length }}</dd></div>
-  </dl>
+  <div class="stats">
+    {{ stat("Nuevos", plan.new_events | length) }}
+    {{ stat("Con cambios", plan.changed_events | length) }}
+    {{ stat("Sin cambios", plan.unchanged_count) }}
+    {{ stat("Títulos por revisar", plan.unreviewed_indicators | length) }}
+  </div>
   {% if not (plan.new_events or plan.changed_events) %}
     <p class="notice notice-success">El calendario ya tiene todo lo que trae este archivo.</p>
   {% endif %}
@@ -58,14 +58,14 @@
           <tr>
             <td class="no-wrap">{{ format_time(schedule) }}</td>
             <td class="no-wrap">{{ get_country_name(planned.indicator.country) }}</td>
-            <td>
+            <td class="row-title">
               <strong>{{ planned.indicator.title }}</strong>
               {% if planned.indicator.needs_review %}<span class="badge badge-warning">Por revisar</span>{% endif %}
               {% for difference in planned.differences %}<div class="caption">{{ difference }}</div>{% endfor %}
             </td>
             <td>{{ importance_meter(planned.details.importance) }}</td>
-            <td>{{ planned.details.previous or "–" }}</td>
-            <td>{{ planned.details.consensus or "–" }}</td>
+            <td data-label="Anterior">{{ planned.details.previous or "–" }}</td>
+            <td data-label="Consenso">{{ planned.details.consensus or "–" }}</td>
             <td>
               {% if not planned.match %}<span class="badge badge-positive">Nuevo</span>
               {% elif planned.differences %}<span class="badge badge-warning">Cambia</span>

@@ -37,7 +37,7 @@
               <td class="no-wrap">{{ change.created_at | format_instant }}</td>
               <td>{{ change.author }}</td>
               {% if show_event %}<td>{{ change.event.title }}</td>{% endif %}
-              <td><strong>{{ change_labels[change.kind] }}</strong> {{ change.description }}</td>
+              <td class="row-title"><strong>{{ change_labels[change.kind] }}</strong> {{ change.description }}</td>
             </tr>
           {% endfor %}
         </tbody>

@@ -1,11 +1,11 @@
 {% extends "console/layout.html" %}
-{% from "console/macros.html" import csrf_input %}
+{% from "console/macros.html" import back_link, csrf_input %}
 {% from "calendar/macros.html" import calendar_styles, change_log, importance_meter, status_badge with context %}
 
 {% block head %}{{ calendar_styles() }}{% endblock %}
 {% block heading %}{{ get_country_name(events[0].country) }}{% endblock %}
 {% block subheading %}{{ format_schedule(events[0].schedule) | capitalize }} · hora de Puerto Rico{% endblock %}
-{% block actions %}<a class="button-outline" href="{{ url_for('admin:view-releases') }}">Ver todos</a>{% endblock %}
+{% block back_link %}{{ back_link(url_for("admin:view-releases"), "Todos los resultados") }}{% endblock %}
 
 {# Tab visits each row's main field first, so that figures can be typed one after another. #}
 {% macro result_input(event, name, label, is_main) -%}
@@ -52,7 +52,7 @@
 
     <div class="actions">
       <button class="button" tabindex="1">{{ "Confirmar y publicar" if confirmed_results else "Publicar" }}</button>
-      <span class="caption"><kbd>Tab</kbd> pasa al siguiente dato. <kbd>Intro</kbd> publica. Lo que dejes en blanco no cambia.</span>
+      <span class="caption keyboard-hint"><kbd>Tab</kbd> pasa al siguiente dato. <kbd>Intro</kbd> publica. Lo que dejes en blanco no cambia.</span>
     </div>
   </form>
   {{ change_log(changes, show_event=events | length > 1) }}

@@ -1,4 +1,5 @@
 {% extends "console/layout.html" %}
+{% from "console/macros.html" import empty_state %}
 {% from "calendar/macros.html" import calendar_styles, day_row, importance_meter with context %}
 
 {% block head %}{{ calendar_styles() }}{% endblock %}
@@ -10,7 +11,7 @@
         <span class="overline">Lo más cercano · {{ format_schedule(due_group[0].schedule) }}</span>
         <strong>{{ due_group[0].subject }}</strong>
       </span>
-      <span class="caption"><kbd>Intro</kbd> para abrir</span>
+      <span class="caption keyboard-hint"><kbd>Intro</kbd> para abrir</span>
     </a>
   {% endif %}
   {% if groups %}
@@ -25,7 +26,7 @@
               <td class="no-wrap">{{ format_time(first.schedule) }}</td>
               <td class="no-wrap">{{ get_country_name(first.country) }}</td>
               <td>{{ importance_meter(first.importance) }}</td>
-              <td><a class="row-link" href="{{ url_for('admin:view-release', event_id=first.id) }}">{{ group | map(attribute="title") | join(", ") }}</a></td>
+              <td class="row-title"><a class="row-link" href="{{ url_for('admin:view-release', event_id=first.id) }}">{{ group | map(attribute="title") | join(", ") }}</a></td>
               <td class="row-action">
                 {% if released_count == group | length %}<span class="badge badge-positive">Publicado</span>
                 {% elif released_count %}<span class="badge badge-warning">{{ released_count }} de {{ group | length }}</span>
@@ -37,6 +38,6 @@
       </table>
     </div>
   {% else %}
-    <p class="empty">No hay eventos en los próximos siete días. <a href="{{ url_for('admin:view-calendar-import') }}">Importa la semana</a>.</p>
+    {{ empty_state("ti ti-bolt", "No hay eventos en los próximos siete días.", "Importar semana", url_for("admin:view-calendar-import")) }}
   {% endif %}
 {% endblock %}

@@ -1,27 +1,12 @@
 {% extends "console/base.html" %}
-{% from "console/macros.html" import csrf_input, section_url %}
 
 {% block document_title %}{{ self.heading() }}{% endblock %}
 
 {% block body %}
   <div class="console">
-    <nav class="sidebar" aria-label="Secciones">
-      <a class="brand" href="{{ url_for('admin:index') }}"><img src="/static/logo.svg" alt="">Garita</a>
-      {% for category in menu_categories %}
-        {% for view in admin.views if view.category == category and view.is_visible(request) %}
-          {% if loop.first %}<p class="overline">{{ category }}</p>{% endif %}
-          <a href="{{ section_url(request, view) }}" {% if request.url.path.split("/")[2] == view.identity %}aria-current="page"{% endif %}>
-            <i class="{{ view.icon }}" aria-hidden="true"></i>{{ view.name_plural or view.name }}
-          </a>
-        {% endfor %}
-      {% endfor %}
-      <form class="sign-out" method="post" action="{{ url_for('admin:logout') }}">
-        {{ csrf_input(request) }}
-        <p class="caption">{{ request.state.editor.email }}</p>
-        <button class="button-text">Cerrar sesión</button>
-      </form>
-    </nav>
+    {% include "console/menu.html" %}
     <main>
+      {% block back_link %}{% endblock %}
       <header class="page-header">
         <div>
           <h1>{% block heading %}{{ title }}{% endblock %}</h1>
@@ -38,4 +23,13 @@
       {% block content %}{% endblock %}
     </main>
   </div>
+  {# submission.js fills it in from a button's data-confirm and data-confirm-detail. #}
+  <dialog id="confirmation" aria-labelledby="confirmation-question">
+    <h2 id="confirmation-question"></h2>
+    <p></p>
+    <div class="actions">
+      <button class="button-outline" data-dismiss>Volver</button>
+      <button class="button button-danger" data-accept></button>
+    </div>
+  </dialog>
 {% endblock %}

@@ -2,6 +2,11 @@
 {% from "console/macros.html" import render_field %}
 
 {% block fields %}
+  {% if not form.module_id.choices %}
+    <p class="notice notice-warning">
+      <span>Cada lección pertenece a un módulo. <a href="{{ url_for('admin:create', identity='course-module') }}">Crea el primero</a>.</span>
+    </p>
+  {% endif %}
   {{ render_field(form.title) }}
   <div class="field-row">
     {{ render_field(form.module_id) }}

@@ -6,5 +6,5 @@
   <p class="notice notice-warning">Se borran semanas completas, en todas las temporalidades.</p>
 {% endblock %}
 {% block buttons %}
-  <button class="button button-danger" data-confirm="¿Borrar las velas de esas semanas? No se puede deshacer.">Borrar velas</button>
+  <button class="button button-danger" data-confirm="¿Borrar las velas de esas semanas?" data-confirm-detail="No se puede deshacer.">Borrar velas</button>
 {% endblock %}

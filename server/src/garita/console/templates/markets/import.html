@@ -12,9 +12,9 @@
         <tbody>
           {% for candle_import in imports %}
             <tr>
-              <td><a class="row-link" href="?id={{ candle_import.id }}">{{ candle_import.file_name }}</a></td>
+              <td class="row-title"><a class="row-link" href="?id={{ candle_import.id }}">{{ candle_import.file_name }}</a></td>
               <td>{{ candle_import.symbol }} {{ candle_import.timeframe or "" }}</td>
-              <td>{{ candle_import.stored_count | format_count }}</td>
+              <td data-label="Velas">{{ candle_import.stored_count | format_count }}</td>
               <td>{{ import_status(candle_import) }}</td>
               <td>{{ candle_import.created_at | format_instant }}</td>
             </tr>

@@ -1,9 +1,11 @@
 {% extends "console/layout.html" %}
+{% from "console/macros.html" import back_link %}
 {% from "markets/macros.html" import import_status %}
 
 {% block head %}
   {% if not candle_import.is_finished %}<meta http-equiv="refresh" content="2">{% endif %}
 {% endblock %}
+{% block back_link %}{{ back_link(request.url.path, "Importaciones") }}{% endblock %}
 {% block subheading %}{{ candle_import.file_name }} · {{ candle_import.symbol }} {{ candle_import.timeframe or "" }}{% endblock %}
 
 {% block content %}
@@ -20,7 +22,6 @@
     {% else %}
       <progress
         aria-label="Avance de la importación"
-        style="width: 100%; accent-color: var(--positive)"
         {% if candle_import.status == "storing" %}value="{{ candle_import.stored_count }}" max="{{ candle_import.validated_count }}"{% endif %}
       ></progress>
       <p class="notice" role="status">

@@ -1,15 +1,14 @@
 {% extends "console/form.html" %}
-{% from "console/macros.html" import render_field %}
+{% from "console/macros.html" import render_field, stat %}
 
 {% block before_form %}
   {% if snapshot %}
-    <p class="notice">
-      <strong>
-        La app muestra
-        {% for range in snapshot.ranges %}{{ range.target_low }}–{{ range.target_high }}%: {{ range.probability | format_decimal }}%{{ " · " if not loop.last }}{% endfor %}
-      </strong>
-      <span class="caption">Actualizado el {{ snapshot.updated_at | format_instant }}</span>
-    </p>
+    <div class="snapshot">
+      <p class="caption">La app muestra estas probabilidades desde el {{ snapshot.updated_at | format_instant }}</p>
+      <div class="stats">
+        {% for range in snapshot.ranges %}{{ stat(range.target_low ~ "–" ~ range.target_high ~ "%", range.probability | format_decimal ~ "%") }}{% endfor %}
+      </div>
+    </div>
   {% endif %}
 {% endblock %}
 

@@ -1,29 +1,20 @@
 {% extends "console/layout.html" %}
-{% from "console/macros.html" import removal_form %}
+{% from "console/macros.html" import empty_state, filter_select, keep_query, no_matches, removal_form, search_input %}
 
 {% block heading %}{{ model_view.name_plural }}{% endblock %}
 {% block subheading %}{{ model_view.description }}{% endblock %}
 
 {% block actions %}
   {% if model_view.can_create %}
-    <a class="button" href="{{ url_for('admin:create', identity=model_view.identity) }}">{{ model_view.create_label }}</a>
+    <a class="button" href="{{ url_for('admin:create', identity=model_view.identity) }}{% block create_query %}{% endblock %}">{{ model_view.create_label }}</a>
   {% endif %}
 {% endblock %}
 
 {% block content %}
   {% if model_view.column_searchable_list or model_view.get_filters() %}
     <form class="toolbar" method="get" role="search">
-      {% if model_view.column_searchable_list %}
-        <input type="search" name="search" aria-label="Buscar" placeholder="Buscar" value="{{ request.query_params.get('search', '') }}">
-      {% endif %}
-      {% for filter in model_view.get_filters() %}
-        <select name="{{ filter.parameter_name }}" aria-label="{{ filter.title }}" data-submit-on-change>
-          <option value="">{{ filter.title }}: todo</option>
-          {% for value, label in filter.values %}
-            <option value="{{ value }}" {{ "selected" if request.query_params.get(filter.parameter_name) == value }}>{{ label }}</option>
-          {% endfor %}
-        </select>
-      {% endfor %}
+      {% if model_view.column_searchable_list %}{{ search_input(request) }}{% endif %}
+      {% for filter in model_view.get_filters() %}{{ filter_select(request, filter.parameter_name, filter.title, filter.values) }}{% endfor %}
       <button class="button-outline">Buscar</button>
     </form>
   {% endif %}
@@ -43,9 +34,9 @@
             <tr>
               {% for name in column_names %}
                 {% set value, formatted_value = model_view.get_list_value(row, name, request) %}
-                <td>
+                <td data-label="{{ model_view.get_column_label(name) }}" class="{{ 'row-title' if loop.first }}">
                   {% if loop.first and model_view.can_edit %}
-                    <a class="row-link" href="{{ url_for('admin:edit', identity=model_view.identity, pk=get_object_identifier(row)) }}">{{ formatted_value }}</a>
+                    <a class="row-link" href="{{ keep_query(request, url_for('admin:edit', identity=model_view.identity, pk=get_object_identifier(row))) }}">{{ formatted_value }}</a>
                   {% else %}{{ formatted_value }}{% endif %}
                 </td>
               {% endfor %}
@@ -61,7 +52,9 @@
       {% if pagination.has_previous %}<a class="button-outline" href="{{ pagination.previous_page.url }}">Anterior</a>{% endif %}
       {% if pagination.has_next %}<a class="button-outline" href="{{ pagination.next_page.url }}">Siguiente</a>{% endif %}
     </footer>
+  {% elif request.query_params.values() | select | list %}
+    {{ no_matches(request) }}
   {% else %}
-    <p class="empty">{{ "Nada coincide con esta búsqueda." if request.query_params else "Todavía no hay nada aquí." }}</p>
+    {{ empty_state(model_view.icon, model_view.empty_message) }}
   {% endif %}
 {% endblock %}
