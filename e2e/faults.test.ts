@@ -143,7 +143,12 @@ test('every screen survives a flapping server, and recovers without a relaunch',
     .filter({ visible: true })
     .waitFor({ state: 'hidden' });
 
-  assert.deepEqual(findLines(await walkScreens(page, options), FAILURE_STATE_PATTERN), []);
+  const screens = await walkScreens(page, options);
+  assert.deepEqual(findLines(screens, FAILURE_STATE_PATTERN), []);
+  assert.equal(
+    screens.filter(({ isSheet }) => isSheet).length,
+    APP_ROUTES.filter(({ sheetButtonName }) => sheetButtonName).length,
+  );
 });
 
 // An unknown tier locks the premium screens, so the other enums are tried without it.

@@ -11,6 +11,8 @@ export interface AppRoute {
   name: string;
   getPath?: (ids: RecordIds) => string;
   tabName?: string;
+  /** The button that opens the screen's sheet of server data. It may be missing under a fault. */
+  sheetButtonName?: RegExp;
   /** Who opens it. The default is the member only. */
   visitors?: Visitor[];
 }
@@ -27,18 +29,18 @@ export const APP_ROUTES: AppRoute[] = [
   { name: 'lessons/[id]', getPath: (ids) => `/lessons/${ids.lessonId}` },
   { name: 'assistant', getPath: (ids) => `/assistant?conversationId=${ids.conversationId}` },
   { name: 'assistant', getPath: (ids) => `/assistant?eventId=${ids.eventId}` },
-  { name: 'chart', getPath: () => '/chart?symbol=XAUUSD' },
+  { name: 'chart', getPath: () => '/chart?symbol=XAUUSD', sheetButtonName: /^Instrumento/ },
   { name: 'support/index', getPath: () => '/support' },
   { name: '+not-found', getPath: () => '/unknown' },
   { name: 'alert-preferences' },
   { name: 'bookmarks' },
-  { name: 'calculator' },
+  { name: 'calculator', sheetButtonName: /^Instrumento/ },
   { name: 'change-password' },
   { name: 'conversations' },
   { name: 'course' },
   { name: 'delete-account' },
   { name: 'fed' },
-  { name: 'glossary' },
+  { name: 'glossary', sheetButtonName: /AEE/ },
   { name: 'mentorship' },
   { name: 'search' },
   { name: 'sentiment' },

@@ -3,12 +3,16 @@ import type { Page, Request } from 'playwright-core';
 import { waitUntil } from '../support/wait-until';
 import { APP_ROUTES, type AppRoute, type RecordIds, type Visitor } from './routes';
 
-export interface VisitedScreen {
-  path: string;
+interface ScreenReading {
   /** The accessibility tree in YAML: the visible text, roles and labels. */
   content: string;
   /** Elements with a `data-injected` attribute, in the page and its WebViews. */
   injectedElementCount: number;
+}
+
+export interface VisitedScreen extends ScreenReading {
+  path: string;
+  isSheet: boolean;
 }
 
 export interface WalkOptions {
@@ -20,7 +24,7 @@ export interface WalkOptions {
 
 const EXIT_BUTTON_NAME = /^(Volver|Cerrar|Continuar)$/;
 
-/** Opens each route as a link does, reads it, and leaves it through its own exit button. */
+/** Opens each route as a link does, reads it and its sheet, and leaves it through its own exit button. */
 export async function walkScreens(page: Page, options: WalkOptions): Promise<VisitedScreen[]> {
   const { visitor, ids, shouldWaitForLoad = true } = options;
   const pendingRequests = trackPendingRequests(page);
@@ -41,7 +45,9 @@ export async function walkScreens(page: Page, options: WalkOptions): Promise<Vis
           .first()
           .waitFor({ state: 'hidden' });
       }
-      screens.push({ path, ...(await readScreen(page)) });
+      screens.push({ path, isSheet: false, ...(await readScreen(page)) });
+      const sheet = route.sheetButtonName && (await readSheet(page, route.sheetButtonName));
+      if (sheet) screens.push({ path, isSheet: true, ...sheet });
       if (!route.tabName) {
         await exitButton.click();
         await page.getByRole('tab', { name: 'Inicio' }).waitFor();
@@ -77,12 +83,26 @@ function trackPendingRequests(page: Page): Set<Request> {
   return requests;
 }
 
-async function readScreen(page: Page): Promise<Omit<VisitedScreen, 'path'>> {
+/** Opens a sheet, reads it and closes it. Returns null when the screen lacks its button. */
+async function readSheet(page: Page, buttonName: RegExp): Promise<ScreenReading | null> {
+  const button = page.getByRole('button', { name: buttonName }).first();
+  if (!(await button.isVisible())) return null;
+
+  await button.click();
+  const sheet = page.getByRole('dialog');
+  await sheet.waitFor();
+  const reading = await readScreen(page, sheet);
+  await sheet.getByRole('button', { name: 'Cerrar' }).click();
+  await sheet.waitFor({ state: 'hidden' });
+  return reading;
+}
+
+async function readScreen(page: Page, root = page.locator('body')): Promise<ScreenReading> {
   const counts = await Promise.all(
     page.frames().map((frame) => frame.locator('[data-injected]').count()),
   );
   return {
-    content: await page.locator('body').ariaSnapshot(),
+    content: await root.ariaSnapshot(),
     injectedElementCount: counts.reduce((total, count) => total + count),
   };
 }
