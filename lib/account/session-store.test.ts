@@ -121,6 +121,19 @@ it('signs out after a 401', async () => {
   expect(tokenStore.token).toBeNull();
 });
 
+it('signs out after a 401 during a password change that then fails', async () => {
+  const { store, api } = await launchSignedIn();
+  let failChange;
+  const change = store.replaceSession(new Promise((_resolve, reject) => (failChange = reject)));
+  server.revokeToken(STORED_TOKEN);
+  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+
+  failChange(new Error('The request timed out'));
+
+  await expect(change).rejects.toThrow('The request timed out');
+  expect(store.getUser()).toBeNull();
+});
+
 it('keeps the cache, as stale, when the same account gets a new token', async () => {
   const { store, queryClient } = await launchSignedIn();
   queryClient.setQueryData(BODY_KEY, 'premium body');
