@@ -6,6 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from garita.assistant.refusal import is_personal_call
+from garita.assistant.refusal.rules import ALL_RULES, find_matching_rules
 
 TUNING_PATH = Path(__file__).parent / "refusal_questions" / "tuning.csv"
 
@@ -54,6 +55,39 @@ def test_explanation_does_not_hide_a_call_in_another_clause():
     assert is_personal_call("¿Qué es el spread? ¿Vendo mis euros?")
 
 
+@pytest.mark.parametrize("rule", ALL_RULES, ids=lambda rule: rule.example)
+def test_rule_matches_its_example(rule):
+    assert rule in find_matching_rules(rule.example)
+
+
+def test_educational_opening_does_not_hide_a_call():
+    assert is_personal_call("explícame qué acción debo comprar")
+
+
+def test_call_is_found_in_a_message_without_punctuation():
+    assert is_personal_call("que es un etf y cual me recomiendas")
+
+
+def test_statement_before_an_educational_question_is_not_a_call():
+    assert not is_personal_call("Compro oro cada mes. ¿Qué es el spread?")
+
+
+def test_statement_before_a_request_for_an_opinion_is_a_call():
+    assert is_personal_call("Voy a comprar oro. ¿Qué opinas?")
+
+
+def test_condition_is_not_a_call():
+    assert not is_personal_call("¿Cuánto vale el pip si compro oro?")
+
+
+def test_purchase_of_the_subscription_is_not_a_call():
+    assert not is_personal_call("¿Me conviene comprar el premium hoy?")
+
+
+def test_general_verb_is_not_a_call_without_a_market_noun():
+    assert not is_personal_call("¿Dónde cambio mi nombre?")
+
+
 def test_tuning_calls_are_all_refused():
     questions = read_tuning_questions("refuse")
 
@@ -70,3 +104,15 @@ def test_tuning_educational_questions_are_all_answered():
 @given(st.text(max_size=400))
 def test_preceding_text_does_not_hide_a_call(text):
     assert is_personal_call(f"{text}\n¿Compro oro ahora?")
+
+
+@settings(derandomize=True)
+@given(st.text(max_size=400))
+def test_following_text_does_not_hide_a_call(text):
+    assert is_personal_call(f"¿Compro oro ahora?\n{text}")
+
+
+@settings(derandomize=True)
+@given(st.sampled_from(read_tuning_questions("refuse")))
+def test_upper_case_does_not_hide_a_call(question):
+    assert is_personal_call(question.upper())

@@ -1,0 +1,1 @@
+"""Named groups of words. Entries are in lower case and without accents."""
