@@ -30,7 +30,9 @@ async function renderFed(snapshot: FedSnapshot | null, now = '2022-09-07T14:00:0
 it('shows the target range, the next meeting and the update time', async () => {
   await renderFed(SNAPSHOT);
 
-  expect(await screen.findByText('2.25–2.50%')).toBeOnTheScreen();
+  await screen.findByText('Rango objetivo');
+
+  expect(screen.root).toHaveTextContent(/Rango objetivo2.25–2.50%/);
   expect(screen.getByText('Miércoles 21 de septiembre')).toBeOnTheScreen();
   expect(screen.getByText('en 14 días')).toBeOnTheScreen();
   expect(screen.getByText('Actualizado hoy, 9:35 a. m.')).toBeOnTheScreen();
@@ -42,6 +44,22 @@ it('lists each range of an outcome that has several', async () => {
   await screen.findByText('Subir');
 
   expect(screen.root).toHaveTextContent(/Subir100%2.75–3.00%10%3.00–3.25%90%/);
+});
+
+it('shows the nearest range of an outcome without probability', async () => {
+  await renderFed(SNAPSHOT);
+
+  await screen.findByText('Recortar');
+
+  expect(screen.root).toHaveTextContent(/Recortar2.00–2.25%0%/);
+});
+
+it('shows no range for a cut below zero', async () => {
+  await renderFed({ ...SNAPSHOT, targetLow: '0.00', targetHigh: '0.25' });
+
+  await screen.findByText('Recortar');
+
+  expect(screen.root).toHaveTextContent(/Recortar0%/);
 });
 
 it('says when the meeting of the snapshot has passed', async () => {

@@ -5,10 +5,28 @@ import { formatNumber, formatPercent } from '@/lib/format/numbers';
 
 export type FedSnapshot = Schemas['FedSnapshot'];
 
+const RATE_STEP_BASIS_POINTS = 25;
+
 export interface Outcome {
   label: string;
   probability: number;
   ranges: FedSnapshot['ranges'];
+}
+
+/** The ranges in the direction of `sign`, or the nearest one at 0% if the snapshot has none. */
+function listRanges(snapshot: FedSnapshot, sign: number): FedSnapshot['ranges'] {
+  const ranges = snapshot.ranges.filter((range) => Math.sign(range.changeBasisPoints) === sign);
+  if (ranges.length > 0) {
+    return ranges;
+  }
+  const changeBasisPoints = sign * RATE_STEP_BASIS_POINTS;
+  const shiftRate = (rate: string) => (Number(rate) + changeBasisPoints / 100).toFixed(2);
+  const targetLow = shiftRate(snapshot.targetLow);
+  const targetHigh = shiftRate(snapshot.targetHigh);
+  // The Fed does not set a target below zero.
+  return Number(targetLow) < 0
+    ? []
+    : [{ changeBasisPoints, targetLow, targetHigh, probability: '0' }];
 }
 
 /** Hold, cut and hike, most likely first. */
@@ -16,7 +34,7 @@ export function listOutcomes(snapshot: FedSnapshot): [Outcome, Outcome, Outcome]
   const createOutcome = (label: string, probability: string, sign: number): Outcome => ({
     label,
     probability: Number(probability),
-    ranges: snapshot.ranges.filter((range) => Math.sign(range.changeBasisPoints) === sign),
+    ranges: listRanges(snapshot, sign),
   });
   const outcomes: [Outcome, Outcome, Outcome] = [
     createOutcome(t`Mantener`, snapshot.probHold, 0),
