@@ -1,12 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/lib/components/Icon';
 import { PressableScale } from '@/lib/components/PressableScale';
 import { Text } from '@/lib/components/Text';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { spacing } from '@/lib/theme/tokens';
+
+// In a narrower window a quarter of the bar leaves no margin around the longest label.
+const EQUAL_TABS_MIN_WINDOW_WIDTH = 360;
 
 const TAB_ICONS: Record<string, IconName> = {
   index: 'home',
@@ -29,6 +32,7 @@ export function TabNavigator() {
 
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const hasEqualTabs = useWindowDimensions().width >= EQUAL_TABS_MIN_WINDOW_WIDTH;
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -54,7 +58,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
             accessibilityLargeContentTitle={title}
             pressedScale={0.92}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, hasEqualTabs && styles.equalTab]}
           >
             <Icon name={TAB_ICONS[route.name] ?? 'circle'} size={23} color={color} />
             <Text variant="tabLabel" color={color} numberOfLines={1} allowFontScaling={false}>
@@ -74,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: 6 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10, paddingBottom: 6 },
+  equalTab: { flexBasis: 0 },
 }));
