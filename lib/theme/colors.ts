@@ -25,6 +25,7 @@ export const lightColors = {
   negativeContainer: '#FDEEE6',
   premium: '#8A6100',
   premiumContainer: '#FDF4DC',
+  /** The offline banner, snackbars and question bubbles. Grey in the dark theme, to avoid glare. */
   inverseSurface: '#0F1311',
   onInverseSurface: '#FFFFFF',
   inversePositive: '#19D97A',
@@ -42,9 +43,9 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   ...lightColors,
   background: '#000000',
-  surfaceRaised: '#0D100F',
+  surfaceRaised: '#1C201E',
   surfaceVariant: '#141716',
-  divider: '#1F2422',
+  divider: '#282E2B',
   outlineVariant: '#363D39',
   outline: '#66706A',
   textPrimary: '#EEF1EF',
@@ -56,10 +57,9 @@ export const darkColors: Colors = {
   negativeContainer: '#2E140A',
   premium: '#F2C14E',
   premiumContainer: '#2A1F06',
-  inverseSurface: '#EEF1EF',
-  onInverseSurface: '#0F1311',
-  inversePositive: '#007A45',
-  scrim: 'rgba(30, 34, 32, 0.72)',
+  inverseSurface: '#303734',
+  onInverseSurface: '#EEF1EF',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   illustrationOutline: '#0E8A52',
 };
 
