@@ -3,9 +3,11 @@ import { Platform, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from
 
 import { GUTTER, spacing } from '@/lib/theme/tokens';
 
+import { FooterRule } from './FooterRule';
 import { Screen, type ScreenProps } from './Screen';
 import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
+import { useVerticalOverflow } from './use-vertical-overflow';
 
 interface ScrollScreenProps extends Omit<ScreenProps, 'extendsToBottomEdge'> {
   /** Enables pull to refresh. */
@@ -26,10 +28,12 @@ export function ScrollScreen({
 }: ScrollScreenProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = useBottomInset();
+  const { hasOverflow, scrollViewProps } = useVerticalOverflow();
 
   return (
     <Screen header={header} footer={footer} extendsToBottomEdge={!footer}>
       <ScrollView
+        {...scrollViewProps}
         ref={scrollRef}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -44,6 +48,7 @@ export function ScrollScreen({
       >
         {children}
       </ScrollView>
+      {footer && hasOverflow ? <FooterRule /> : null}
     </Screen>
   );
 }

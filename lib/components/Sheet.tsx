@@ -8,8 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
+import { FooterRule } from './FooterRule';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useVerticalOverflow } from './use-vertical-overflow';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 80;
@@ -45,6 +47,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
   const { t } = useLingui();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasOverflow, scrollViewProps } = useVerticalOverflow();
   const offset = useSharedValue(ENTRY_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -73,7 +76,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
       >
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }, animatedStyle]}
+          style={[styles.sheet, { paddingBottom: footer ? insets.bottom : 0 }, animatedStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -86,9 +89,17 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
               </View>
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...scrollViewProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+            ]}
+          >
             {children}
           </ScrollView>
+          {footer && hasOverflow ? <FooterRule /> : null}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -122,6 +133,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: GUTTER, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingHorizontal: GUTTER },
   footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.md },
 }));
