@@ -37,6 +37,15 @@ it('names the query that has no results', async () => {
   expect(await screen.findByText('Sin resultados para «cobre»')).toBeOnTheScreen();
 });
 
+it('offers the suggestions when a query has no results', async () => {
+  await renderApp(<SearchScreen />, { server: new FakeArticleServer() });
+  await typeQuery('cobre');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Ver temas' }));
+
+  expect(await screen.findByText('Temas para empezar')).toBeOnTheScreen();
+});
+
 it('returns to the suggestions when the query is cleared', async () => {
   await renderApp(<SearchScreen />, { server: new FakeArticleServer([article]) });
   await typeQuery('oro');

@@ -55,7 +55,7 @@ export function SearchScreen() {
       {query.length < MIN_QUERY_LENGTH ? (
         <SearchSuggestions onSelect={setText} />
       ) : (
-        <SearchResults query={query} />
+        <SearchResults query={query} onClear={() => setText('')} />
       )}
     </Screen>
   );
@@ -87,7 +87,7 @@ function SearchSuggestions({ onSelect }: { onSelect: (text: string) => void }) {
   );
 }
 
-function SearchResults({ query }: { query: string }) {
+function SearchResults({ query, onClear }: { query: string; onClear: () => void }) {
   const { t } = useLingui();
   const search = useSearchQuery(query);
   const empty = (
@@ -95,6 +95,7 @@ function SearchResults({ query }: { query: string }) {
       illustration="search"
       title={t`Sin resultados para «${query}»`}
       message={t`Revisa cómo lo escribiste o prueba con menos palabras.`}
+      action={{ label: t`Ver temas`, onPress: onClear }}
     />
   );
   const status = (

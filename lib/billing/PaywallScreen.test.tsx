@@ -210,6 +210,17 @@ it('says that purchases are not available when the server cannot verify the stor
   expect(await screen.findByText(/Las compras no están disponibles/)).toBeOnTheScreen();
 });
 
+it('offers sign-in to a guest when purchases are not available', async () => {
+  const app = await renderApp(<PaywallScreen />, {
+    server: createBillingServer(),
+    services: { billing: createStoreBilling(null) },
+  });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Iniciar sesión' }));
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
 it('loads the prices again after a failure', async () => {
   const billing = createBillingMock();
   billing.getPlans.mockRejectedValueOnce(new Error('disconnected'));

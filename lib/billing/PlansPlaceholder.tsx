@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useRequireAccount } from '@/lib/account/use-require-account';
+import { useSession } from '@/lib/account/use-session';
 import { useIsOnline } from '@/lib/api/use-is-online';
 import { Notice } from '@/lib/components/Notice';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
@@ -13,12 +15,17 @@ import { PLAN_CARD_HEIGHT } from './PlanPicker';
 export function PlansPlaceholder({ query }: { query: UseQueryResult<BillingPlan[]> }) {
   const { t } = useLingui();
   const isOnline = useIsOnline();
+  const { isSignedIn } = useSession();
+  const requireAccount = useRequireAccount();
 
   if (query.data) {
     return (
       <Notice
         title={t`Las compras no están disponibles.`}
         message={t`Si ya eres Premium, inicia sesión con tu cuenta y tendrás acceso.`}
+        action={
+          isSignedIn ? undefined : { label: t`Iniciar sesión`, onPress: () => requireAccount() }
+        }
       />
     );
   }
