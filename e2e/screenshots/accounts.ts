@@ -86,6 +86,7 @@ export const scenes: Scene[] = [
   { name: 'change-password', path: '/change-password', login: 'reader' },
   { name: 'change-password-guest', path: '/change-password' },
   { name: 'delete', path: '/delete-account', login: 'premium' },
+  { name: 'delete-guest', path: '/delete-account' },
   {
     name: 'delete-refused',
     path: '/delete-account',

@@ -8,6 +8,8 @@ const NEWS = 'Cómo llega el precio del petróleo';
 const TECHNICAL = 'El oro defiende su zona de demanda';
 const PREMIUM = 'Qué mirar en las minutas';
 const OLD_NEWS = 'Fondos federales en Puerto Rico';
+const LONG_TITLE =
+  'La reestructuración de la deuda de la Autoridad de Energía Eléctrica y sus responsabilidades extraordinariamente complejas';
 
 async function findArticle(garita: Garita, title: string): Promise<{ id: string; slug: string }> {
   const { items } = await garita.requestApi<{ items: [{ id: string; slug: string }] }>(
@@ -48,6 +50,16 @@ async function serveFeedWithoutCovers(page: Page, garita: Garita): Promise<void>
   await page.route(`${garita.apiUrl}/covers/**`, (route) => route.abort());
 }
 
+async function serveLongTitles(page: Page, garita: Garita): Promise<void> {
+  await page.route(`${garita.apiUrl}/articles**`, async (route) => {
+    const response = await route.fetch();
+    const json = JSON.parse(await response.text(), (key, value) =>
+      key === 'title' ? LONG_TITLE : value,
+    );
+    await route.fulfill({ response, json });
+  });
+}
+
 async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.move(160, 260);
   await page.mouse.wheel(0, distance);
@@ -76,11 +88,29 @@ export const scenes: Scene[] = [
       await scrollDown(page, 470);
     },
   },
+  { name: 'home-long-title', beforeLoad: serveLongTitles },
+  {
+    name: 'home-not-downloaded',
+    beforeLoad: stallArticles,
+    async prepare(page) {
+      await page.getByText('XAUUSD').waitFor();
+      await setOffline(page, true);
+    },
+  },
   { name: 'analysis-premarket', path: '/analysis' },
   { name: 'analysis-close', path: '/analysis', prepare: selectSegment('Cierre') },
   { name: 'analysis-technical', path: '/analysis', prepare: selectSegment('Técnico') },
   { name: 'analysis-loading', path: '/analysis', isLoading: true, beforeLoad: stallArticles },
   { name: 'analysis-empty', path: '/analysis', beforeLoad: serveEmptyFeed },
+  { name: 'analysis-error', path: '/analysis', beforeLoad: failArticles },
+  {
+    name: 'analysis-offline',
+    path: '/analysis',
+    async prepare(page) {
+      await page.getByText('Futuros en calma').waitFor();
+      await setOffline(page, true);
+    },
+  },
   { name: 'article-news', prepare: openArticle(NEWS) },
   { name: 'article-premarket', prepare: openArticle('Futuros en calma') },
   { name: 'article-technical', prepare: openArticle(TECHNICAL) },
@@ -100,6 +130,8 @@ export const scenes: Scene[] = [
     beforeLoad: stallArticles,
     prepare: openArticle(NEWS),
   },
+  { name: 'article-long-title', beforeLoad: serveLongTitles, prepare: openArticle(NEWS) },
+  { name: 'article-error', beforeLoad: failArticles, prepare: openArticle(NEWS) },
   { name: 'article-missing', path: '/articles/00000000-0000-4000-8000-000000000000' },
   {
     name: 'article-not-downloaded',
@@ -112,6 +144,14 @@ export const scenes: Scene[] = [
   { name: 'search', path: '/search' },
   { name: 'search-results', path: '/search', prepare: typeQuery('inflacion') },
   { name: 'search-empty', path: '/search', prepare: typeQuery('zanahoria') },
+  {
+    name: 'search-loading',
+    path: '/search',
+    isLoading: true,
+    beforeLoad: stallArticles,
+    prepare: typeQuery('oro'),
+  },
+  { name: 'search-error', path: '/search', beforeLoad: failArticles, prepare: typeQuery('oro') },
   {
     name: 'search-offline',
     path: '/search',
@@ -134,6 +174,19 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'bookmarks-empty', path: '/bookmarks', login: 'premium' },
+  {
+    name: 'bookmarks-loading',
+    path: '/bookmarks',
+    login: 'reader',
+    isLoading: true,
+    beforeLoad: (page, garita) => stallRequests(page, garita, '/me/bookmarks'),
+  },
+  {
+    name: 'bookmarks-error',
+    path: '/bookmarks',
+    login: 'reader',
+    beforeLoad: (page, garita) => failRequests(page, garita, '/me/bookmarks'),
+  },
   { name: 'bookmarks-signed-out', path: '/bookmarks' },
   { name: 'console-list', consolePath: '/console/articles' },
   { name: 'console-edit', consolePath: '/console/articles', prepare: editArticle(TECHNICAL) },

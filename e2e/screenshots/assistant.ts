@@ -132,6 +132,12 @@ export const scenes: Scene[] = [
     isLoading: true,
     beforeLoad: (page, garita) => stallRequests(page, garita, '/assistant/conversations'),
   },
+  {
+    name: 'error',
+    ...CHAT,
+    path: '/assistant?conversationId=failed',
+    beforeLoad: (page, garita) => failRequests(page, garita, '/assistant/conversations'),
+  },
   { name: 'list', ...LIST, prepare: showConversations },
   {
     name: 'list-delete',
@@ -153,6 +159,16 @@ export const scenes: Scene[] = [
     ...LIST,
     beforeLoad: (page, garita) => failRequests(page, garita, '/assistant/conversations'),
   },
+  {
+    name: 'list-offline',
+    ...LIST,
+    async prepare(page, garita) {
+      await showConversations(page, garita);
+      await page.getByText('¿Qué es un pip?').waitFor();
+      await setOffline(page, true);
+    },
+  },
+  { name: 'list-signed-out', path: '/conversations' },
   {
     name: 'console-reports',
     consolePath: '/console/answer-reports',

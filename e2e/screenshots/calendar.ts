@@ -96,6 +96,19 @@ const eventScenes: Scene[] = [
     beforeLoad: (page, garita) => stallRequests(page, garita, '/calendar'),
   },
   { name: 'event-missing', path: '/events/unknown' },
+  {
+    name: 'event-error',
+    path: '/events/unknown',
+    beforeLoad: (page, garita) => failRequests(page, garita, '/calendar'),
+  },
+  {
+    name: 'event-offline',
+    async prepare(page, garita) {
+      await createEventVisitor('/events/', 'CPI m/m')(page, garita);
+      await page.getByText('Qué significa').waitFor();
+      await setOffline(page, true);
+    },
+  },
   { name: 'next-event-banner', path: '/' },
   { name: 'calculator-warning', path: '/calculator' },
 ];

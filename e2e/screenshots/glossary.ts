@@ -1,4 +1,4 @@
-import { stallRequests } from '../support/network';
+import { failRequests, setOffline, stallRequests } from '../support/network';
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
@@ -23,6 +23,19 @@ export const scenes: Scene[] = [
     path: '/glossary',
     isLoading: true,
     beforeLoad: (page, garita) => stallRequests(page, garita, '/glossary'),
+  },
+  {
+    name: 'error',
+    path: '/glossary',
+    beforeLoad: (page, garita) => failRequests(page, garita, '/glossary'),
+  },
+  {
+    name: 'offline',
+    path: '/glossary',
+    async prepare(page) {
+      await page.getByRole('button', { name: /^AEE/ }).waitFor();
+      await setOffline(page, true);
+    },
   },
   { name: 'console-list', consolePath: '/console/glossary-term/list' },
   {

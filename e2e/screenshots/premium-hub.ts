@@ -3,6 +3,8 @@ import type { Page } from 'playwright-core';
 import { failRequests, setOffline, stallRequests } from '../support/network';
 import type { Scene } from '../support/scene';
 
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
 const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name }).first().click();
 
@@ -10,13 +12,29 @@ function createMemberScene(name: string, path: string, options: Partial<Scene> =
   return { name, path, login: 'premium', ...options };
 }
 
-function answerWithNoItems(path: string): Scene['beforeLoad'] {
+function stubResponse(path: string, json: object): Scene['beforeLoad'] {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   return async (page, garita) => {
-    await page.route(`${garita.apiUrl}${path}*`, (route) =>
-      route.fulfill({ headers, json: { items: [], nextCursor: null } }),
-    );
+    await page.route(`${garita.apiUrl}${path}*`, (route) => route.fulfill({ headers, json }));
   };
+}
+
+/** The loading, error and offline scenes of the screen at `path`, which requests `apiPath`. */
+function createStateScenes(name: string, path: string, apiPath: string): Scene[] {
+  const stallQuery: Scene['beforeLoad'] = (page, garita) => stallRequests(page, garita, apiPath);
+  return [
+    createMemberScene(`${name}-loading`, path, { isLoading: true, beforeLoad: stallQuery }),
+    createMemberScene(`${name}-error`, path, {
+      beforeLoad: (page, garita) => failRequests(page, garita, apiPath),
+    }),
+    createMemberScene(`${name}-offline`, path, {
+      beforeLoad: stallQuery,
+      prepare: async (page) => {
+        await page.getByRole('progressbar', { name: 'Cargando' }).first().waitFor();
+        await setOffline(page, true);
+      },
+    }),
+  ];
 }
 
 export const scenes: Scene[] = [
@@ -35,7 +53,7 @@ export const scenes: Scene[] = [
   { name: 'hub-guest', path: '/premium' },
   createMemberScene('support', '/support'),
   createMemberScene('support-empty', '/support', {
-    beforeLoad: answerWithNoItems('/support/tickets'),
+    beforeLoad: stubResponse('/support/tickets', EMPTY_PAGE),
   }),
   createMemberScene('ticket-invalid', '/support/new', {
     prepare: async (page) => {
@@ -50,14 +68,23 @@ export const scenes: Scene[] = [
     },
   }),
   createMemberScene('mentorship-empty', '/mentorship', {
-    beforeLoad: answerWithNoItems('/mentorship-sessions'),
+    beforeLoad: stubResponse('/mentorship-sessions', EMPTY_PAGE),
   }),
-  createMemberScene('hub-loading', '/premium', {
-    isLoading: true,
-    beforeLoad: (page, garita) => stallRequests(page, garita, '/course'),
+  ...createStateScenes('hub', '/premium', '/course'),
+  ...createStateScenes('course', '/course', '/course'),
+  ...createStateScenes('mentorship', '/mentorship', '/mentorship-sessions'),
+  ...createStateScenes('support', '/support', '/support/tickets'),
+  createMemberScene('course-empty', '/course', {
+    beforeLoad: stubResponse('/course', { title: 'Curso de forex', modules: [] }),
   }),
-  createMemberScene('hub-error', '/premium', {
-    beforeLoad: (page, garita) => failRequests(page, garita, '/course'),
+  createMemberScene('lesson-missing', '/lessons/unknown'),
+  { name: 'course-locked', path: '/course', login: 'reader' },
+  createMemberScene('ticket-discard', '/support', {
+    prepare: async (page) => {
+      await pressButton(page, 'Escribir a soporte');
+      await page.getByRole('textbox', { name: 'Asunto' }).fill('Duda sobre el swap');
+      await pressButton(page, 'Volver');
+    },
   }),
   { name: 'console-lessons', consolePath: '/console/lesson/list' },
   {

@@ -26,6 +26,14 @@ export const scenes: Scene[] = [
     path: '/tools',
     beforeLoad: (page, garita) => failRequests(page, garita, '/markets'),
   },
+  {
+    name: 'tools-offline',
+    path: '/tools',
+    prepare: async (page) => {
+      await page.getByText(/^Mantener el/).waitFor();
+      await setOffline(page, true);
+    },
+  },
   createCalculatorScene('calculator'),
   { name: 'calculator-empty', path: '/calculator' },
   createCalculatorScene('calculator-prices', {
@@ -48,7 +56,26 @@ export const scenes: Scene[] = [
     path: '/fed',
     beforeLoad: (page, garita) => failRequests(page, garita, '/markets/fed'),
   },
+  {
+    name: 'fed-loading',
+    path: '/fed',
+    isLoading: true,
+    beforeLoad: (page, garita) => stallRequests(page, garita, '/markets/fed'),
+  },
+  {
+    name: 'fed-empty',
+    path: '/fed',
+    beforeLoad: (page, garita) =>
+      page.route(`${garita.apiUrl}/markets/fed`, (route) =>
+        route.fulfill({
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          contentType: 'application/json',
+          body: 'null',
+        }),
+      ),
+  },
   { name: 'sentiment', path: '/sentiment' },
+  { name: 'sentiment-explanation', path: '/sentiment', prepare: openExplanation },
   {
     name: 'sentiment-offline',
     path: '/sentiment',
