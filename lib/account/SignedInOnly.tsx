@@ -28,7 +28,11 @@ export function SignedInOnly({ message, children }: SignedInOnlyProps) {
         illustration="account"
         title={t`Necesitas tu cuenta`}
         message={message}
-        action={{ label: t`Iniciar sesión`, onPress: () => requireAccount(undefined, message) }}
+        action={{
+          label: t`Iniciar sesión`,
+          variant: 'filled',
+          onPress: () => requireAccount(undefined, message),
+        }}
       />
     </ScrollScreen>
   );

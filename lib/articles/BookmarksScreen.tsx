@@ -54,7 +54,11 @@ export function BookmarksScreen() {
             illustration="bookmark"
             title={t`Guarda artículos para después`}
             message={t`Con una cuenta puedes guardarlos y leerlos sin conexión.`}
-            action={{ label: t`Iniciar sesión`, onPress: () => requireAccount() }}
+            action={{
+              label: t`Iniciar sesión`,
+              variant: 'filled',
+              onPress: () => requireAccount(),
+            }}
           />
         )}
       </StateScrollView>

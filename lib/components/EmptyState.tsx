@@ -24,7 +24,12 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Illustration name={illustration} size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined} />
-      <Text role="heading" variant="sectionTitle" align="center" style={styles.text}>
+      <Text
+        role="heading"
+        variant={isCompact ? 'rowTitle' : 'sectionTitle'}
+        align="center"
+        style={styles.text}
+      >
         {title}
       </Text>
       {message ? (
@@ -44,10 +49,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.xxxl,
+    paddingTop: spacing.xxl * 2,
     paddingBottom: spacing.xxxl * 2,
   },
-  compactContainer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  compactContainer: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
   text: { maxWidth: 320 },
-  action: { minWidth: 180, marginTop: spacing.md },
+  action: { minWidth: 180, marginTop: spacing.sm },
 });

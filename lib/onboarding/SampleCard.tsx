@@ -38,7 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 14,
     borderRadius: radii.card,
     borderCurve: 'continuous',
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.background,
   },
   singleLineCard: { alignItems: 'center' },
   texts: { flex: 1 },

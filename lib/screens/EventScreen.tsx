@@ -92,6 +92,6 @@ function EventContent({ detail }: { detail: EventDetail }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, paddingTop: 0 },
+  content: { gap: spacing.xl },
   section: { gap: 6 },
 });
