@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
+import { CloseOnNavigation } from './CloseOnNavigation';
 import { Text } from './Text';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -39,6 +40,7 @@ export function ConfirmDialog({
 
   return (
     <Portal>
+      {visible ? <CloseOnNavigation onClose={onCancel} /> : null}
       {/* Paper's Dialog gives its backdrop an English label that cannot be replaced. */}
       <Modal
         visible={visible}

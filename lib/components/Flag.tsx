@@ -15,5 +15,12 @@ export function Flag({ country, size = 20 }: FlagProps) {
   if (!image) {
     return <Icon name="globe" size={size} color="textTertiary" />;
   }
-  return <Image aria-hidden source={image} style={{ width: size, height: size }} />;
+  return (
+    <Image
+      aria-hidden
+      recyclingKey={country}
+      source={image}
+      style={{ width: size, height: size }}
+    />
+  );
 }

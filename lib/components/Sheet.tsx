@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
+import { CloseOnNavigation } from './CloseOnNavigation';
 import { FooterRule } from './FooterRule';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,6 +39,7 @@ export function Sheet({ visible, ...props }: SheetProps) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
+      {visible ? <CloseOnNavigation onClose={props.onClose} /> : null}
       <SheetContent {...props} />
     </Modal>
   );

@@ -13,15 +13,9 @@ interface StackHeaderProps {
   /** IconButtons or a compact text Button, at the right. */
   actions?: ReactNode;
   dismissIcon?: 'back' | 'close';
-  onDismiss?: () => void;
 }
 
-export function StackHeader({
-  title,
-  actions,
-  dismissIcon = 'back',
-  onDismiss = navigateBack,
-}: StackHeaderProps) {
+export function StackHeader({ title, actions, dismissIcon = 'back' }: StackHeaderProps) {
   const { t } = useLingui();
   return (
     <View style={styles.header}>
@@ -29,7 +23,7 @@ export function StackHeader({
         <IconButton
           icon={dismissIcon === 'back' ? 'arrow-left' : 'x'}
           label={dismissIcon === 'back' ? t`Volver` : t`Cerrar`}
-          onPress={onDismiss}
+          onPress={navigateBack}
         />
       </View>
       {title ? (
