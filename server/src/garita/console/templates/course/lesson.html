@@ -8,8 +8,8 @@
     </p>
   {% endif %}
   {{ render_field(form.title) }}
+  {{ render_field(form.module_id) }}
   <div class="field-row">
-    {{ render_field(form.module_id) }}
     {{ render_field(form.order) }}
     {{ render_field(form.duration_min) }}
   </div>
