@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 
+import { closeOverlays } from '@/lib/components/close-overlays';
 import type { NotificationTarget } from '@/lib/services/push/push-service';
 
 export function openNotificationTarget(
   { eventId, articleId }: NotificationTarget,
   areTabsFocused: boolean,
 ): void {
+  closeOverlays();
   if (articleId) {
     router.push({ pathname: '/articles/[id]', params: { id: articleId } });
   } else if (eventId) {

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 
+import { Sheet } from '@/lib/components/Sheet';
 import { createErrorReply, FakeServer } from '@/lib/testing/fake-server';
 import { MemoryPush } from '@/lib/testing/MemoryPush';
 import { renderApp } from '@/lib/testing/render-app';
@@ -127,6 +128,21 @@ describe('notification taps', () => {
     act(() => push.tapNotification({ articleId: 'close-1' }));
 
     await waitFor(() => expect(app.getPathname()).toBe('/articles/close-1'));
+  });
+
+  it('closes an open sheet', async () => {
+    const push = createPush();
+    const onClose = jest.fn();
+    const sheet = (
+      <Sheet visible title="Países" onClose={onClose}>
+        {null}
+      </Sheet>
+    );
+    await renderApp(sheet, { services: { push }, routes: { _layout: AlertsLayout } });
+
+    await act(async () => push.tapNotification({ eventId: 'cpi' }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   it('stays on the screen for a notification without a target', async () => {

@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
-import { CloseOnNavigation } from './CloseOnNavigation';
+import { useOverlayClosing } from './close-overlays';
 import { Text } from './Text';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -37,10 +37,10 @@ export function ConfirmDialog({
   const { t } = useLingui();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  useOverlayClosing(visible, onCancel);
 
   return (
     <Portal>
-      {visible ? <CloseOnNavigation onClose={onCancel} /> : null}
       {/* Paper's Dialog gives its backdrop an English label that cannot be replaced. */}
       <Modal
         visible={visible}

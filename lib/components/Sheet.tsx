@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/lib/theme/theme';
 import { GUTTER, radii, spacing } from '@/lib/theme/tokens';
 
-import { CloseOnNavigation } from './CloseOnNavigation';
+import { useOverlayClosing } from './close-overlays';
 import { FooterRule } from './FooterRule';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -29,6 +29,7 @@ interface SheetProps {
 
 /** A modal bottom sheet. It covers snackbars and dialogs, so close it before showing one. */
 export function Sheet({ visible, ...props }: SheetProps) {
+  useOverlayClosing(visible, props.onClose);
   return (
     <Modal
       visible={visible}
@@ -39,7 +40,6 @@ export function Sheet({ visible, ...props }: SheetProps) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      {visible ? <CloseOnNavigation onClose={props.onClose} /> : null}
       <SheetContent {...props} />
     </Modal>
   );
