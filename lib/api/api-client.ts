@@ -20,6 +20,8 @@ interface CommonOptions {
   signal?: AbortSignal;
   /** Replaces the current session's token for this request. */
   token?: string;
+  /** False fails at once on a busy server, whose retries can take a minute. */
+  retriesWhenBusy?: boolean;
 }
 
 interface UntypedOptions extends CommonOptions {
@@ -135,13 +137,14 @@ export class ApiClient {
   private async retryWhileBusy(
     method: HttpMethod,
     urlTemplate: string,
-    options: UntypedOptions,
+    { retriesWhenBusy = true, ...options }: UntypedOptions,
   ): Promise<unknown> {
+    const maxRetryCount = retriesWhenBusy ? MAX_BUSY_RETRY_COUNT : 0;
     for (let retryCount = 0; ; retryCount += 1) {
       try {
         return await this.sendRequest(method, urlTemplate, options);
       } catch (error) {
-        if (!hasErrorCode(error, 'server_busy') || retryCount === MAX_BUSY_RETRY_COUNT) throw error;
+        if (!hasErrorCode(error, 'server_busy') || retryCount === maxRetryCount) throw error;
         await new Promise((resolve) => setTimeout(resolve, calculateRetryDelay(retryCount)));
       }
     }

@@ -10,6 +10,8 @@ export function getEntitlementQueryOptions(api: ApiClient) {
   return queryOptions({
     queryKey: ENTITLEMENT_QUERY_KEY,
     queryFn: ({ signal }) => api.get('/me/entitlement', { signal }),
+    // The reader may be returning from the store, where a subscription can be resumed.
+    refetchOnWindowFocus: 'always',
   });
 }
 

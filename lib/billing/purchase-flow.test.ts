@@ -34,6 +34,17 @@ describe('purchasePlan', () => {
     expect(billing.purchase).toHaveBeenCalledWith('yearly', buildFreeEntitlement().userId);
   });
 
+  it('fails at once, without a payment sheet, when the server is busy', async () => {
+    const { flow, billing, server } = createFlow();
+    server.on('get', '/me/entitlement', () => {
+      throw createErrorReply(503, 'server_busy');
+    });
+
+    await expect(flow.purchasePlan('yearly')).rejects.toMatchObject({ code: 'server_busy' });
+    expect(server.getRequests('get', '/me/entitlement')).toHaveLength(1);
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
   it('saves the granted entitlement and finishes the purchase', async () => {
     const { flow, billing, saveEntitlement } = createFlow();
 

@@ -40,7 +40,8 @@ export class PurchaseFlow {
     const submissions = await this.submitPurchases(await billing.getUnfinishedPurchases());
     if (submissions.some(({ status }) => status === 'granted')) return { status: 'purchased' };
     if (submissions.some(({ status }) => status === 'retryable')) return { status: 'unverified' };
-    const entitlement = await this.fetchEntitlement();
+    // A late retry would open the payment sheet after the reader has left the Paywall.
+    const entitlement = await this.fetchEntitlement({ retriesWhenBusy: false });
     if (hasPremiumAccess(entitlement, Date.now())) return { status: 'alreadyMember' };
     const renewal = await this.submitMissedRenewal(entitlement);
     if (renewal?.status === 'granted') return { status: 'restored' };
@@ -68,7 +69,7 @@ export class PurchaseFlow {
   }
 
   async recoverLapsedSubscription(): Promise<void> {
-    const entitlement = await this.fetchEntitlement();
+    const entitlement = await this.fetchEntitlement({ retriesWhenBusy: true });
     if (!hasPremiumAccess(entitlement, Date.now())) await this.submitMissedRenewal(entitlement);
   }
 
@@ -81,8 +82,8 @@ export class PurchaseFlow {
     return purchase && this.submitPurchase(purchase);
   }
 
-  private async fetchEntitlement(): Promise<Entitlement> {
-    const entitlement = await this.dependencies.api.get('/me/entitlement');
+  private async fetchEntitlement(options: { retriesWhenBusy: boolean }): Promise<Entitlement> {
+    const entitlement = await this.dependencies.api.get('/me/entitlement', options);
     await this.dependencies.saveEntitlement(entitlement);
     return entitlement;
   }

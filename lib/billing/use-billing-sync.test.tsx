@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
@@ -77,6 +77,17 @@ it('unlocks when the server has acknowledged the purchase that the store reports
   server.on('get', '/me/entitlement', () => buildPremiumEntitlement());
 
   act(() => billing.onPurchaseUpdate.mock.lastCall?.[0]());
+
+  expect(await screen.findByText('unlocked')).toBeOnTheScreen();
+});
+
+it('unlocks on a quick return from resuming the subscription in the store', async () => {
+  const { server } = await renderSync(createBillingMock());
+  await waitFor(() => expect(server.getRequests('get', '/me/entitlement')).toHaveLength(1));
+  server.on('get', '/me/entitlement', () => buildPremiumEntitlement());
+
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 
   expect(await screen.findByText('unlocked')).toBeOnTheScreen();
 });
