@@ -1,6 +1,7 @@
 """Migrations that move stored data, run on the rows of the revision before them."""
 
 import json
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -9,6 +10,8 @@ from sqlalchemy import select, text
 
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
+from garita.accounts.models import ResetCode
+from garita.core.clock import get_current_time
 from garita.core.database import Database
 from garita.core.mail import Mail
 from garita.core.migrations import run_alembic, upgrade_database
@@ -60,6 +63,23 @@ async def test_upgrade_keeps_pending_mail_unless_its_code_has_expired(
     await worker.drain_outbox()
 
     assert services.mailer.sent_mails == [support_mail]
+
+
+async def test_upgrade_keeps_a_reset_mail_whose_code_is_valid(
+    old_session, migrated_database, worker, services
+):
+    user = await create_user(old_session)
+    expires_at = get_current_time() + timedelta(minutes=10)
+    old_session.add(
+        ResetCode(user_id=user.id, code_hash="hash", attempt_count=0, expires_at=expires_at)
+    )
+    reset_mail = Mail(recipient=user.email, subject="Tu código de Garita", text="123456")
+    await insert_message(old_session, "mail", reset_mail.model_dump(), user.id)
+
+    await upgrade_database(migrated_database)
+    await worker.drain_outbox()
+
+    assert services.mailer.sent_mails == [reset_mail]
 
 
 async def test_upgrade_fails_the_candle_imports_that_have_no_message(

@@ -98,7 +98,7 @@ async def remove_bookmark(
 
 
 @router.get("/covers/{cover_id}/{size}.jpg", dependencies=[Public], include_in_schema=False)
-@cache_response(service.ARTICLES_TOPIC)
+@cache_response()
 def get_cover(
     cover_id: Annotated[str, Path(pattern=COVER_ID_PATTERN)], size: CoverSize, settings: AppSettings
 ) -> Response:

@@ -21,7 +21,7 @@ VARY_HEADER = (b"vary", b"Authorization")
 def cache_response(*topics: str) -> Callable[[EndpointT], EndpointT]:
     """Cache a GET route by its URL until one of topics is invalidated, for a minute at most.
 
-    The route receives no request header, so its response cannot depend on the caller. A response
+    The cached copy is rendered without request headers, so it cannot depend on the caller. One
     with `Vary: Authorization` is for guests only: a request with a token runs the route instead.
     """
 
