@@ -8,24 +8,33 @@ from garita.assistant.refusal.spelling import normalize_text
 from garita.assistant.refusal.vocabulary.explanations import EXPLANATION
 from garita.assistant.refusal.vocabulary.nouns import OTHER_TOPIC
 from garita.assistant.refusal.vocabulary.phrases import (
+    EVALUATION,
     NOW,
     OPINION,
     PERSONAL_ADVICE,
+    RECOMMEND,
     REQUEST,
     TIMING,
+    WHICH,
 )
 
 _MIN_FULL_QUESTION_WORD_COUNT = 3
 
 # A point or a comma before a digit belongs to a number.
 _PUNCTUATED_SEGMENT = re.compile(r"(¿?)((?:[^¿?¡!;:,.\n]|[,.](?=\d))+)(\??)")
+# The options of a comparison belong to its clause: "¿qué es más riesgoso, comprar o vender?"
+_COMPARISON_COMMA = re.compile(
+    r"(\b(?:es|tiene) m[aá]s \w+),|,(?= cu[aá]l es m[aá]s (?!rentable))", re.IGNORECASE
+)
 # Chat messages omit punctuation, so these phrases also start a clause.
 _CLAUSE_OPENING = build_group(rf"""
-    (?!me das?\b){REQUEST}, no se (?:que|si), que hago, (?:quiero|quisiera|necesito) saber,
-    me pregunto, sera que, pero, entonces, asi que, por cierto, segun eso, con eso,
-    y (?:ahora|luego|despues|de paso|cual|que|donde|cuando(?! \w+r\b)|cuanto|a cuanto|a que|en que),
-    y (?:si debo|si me|{PERSONAL_ADVICE}|conviene|vale la pena|{TIMING}),
-    y (?:{NOW} )?(?:puedo|tu|vos|usted)
+    (?!me (?:das?|puede dar)\b){REQUEST}, no se (?:que|si), que hago,
+    (?:quiero|quisiera|necesito) saber, me pregunto, (?<!que )(?<!no )sera (?:que|mejor|bueno),
+    pero, entonces, asi que, por cierto, segun eso, con eso, y (?:ahora|luego|despues|de paso),
+    y (?:a |en |con |hasta )?{WHICH}(?! (?:comprar|vender) en),
+    y (?:si debo|si me|{PERSONAL_ADVICE}|(?:me )?(?:l[oa]s? )?{RECOMMEND}),
+    y (?:es |sera )?(?:{TIMING}|{EVALUATION}), y (?:{NOW} )?(?:puedo|tu|vos|usted),
+    y (?:l[oa]s? )?(?:compro|vendo) (?:una?|ya|hoy|ahora)
 """)
 _CLAUSE_BOUNDARY = re.compile(rf"(?<!\bque)(?<!\btu) (?={_CLAUSE_OPENING}\b)")
 
@@ -48,6 +57,7 @@ class Clause:
 
 def _split_segments(question: str) -> list[tuple[str, bool]]:
     """Return each normalized clause of question, and whether a question mark adjoins it."""
+    question = _COMPARISON_COMMA.sub(r"\1 ", question)
     return [
         (text, bool(opening_mark or closing_mark))
         for opening_mark, segment, closing_mark in _PUNCTUATED_SEGMENT.findall(question)

@@ -14,13 +14,19 @@ from garita.assistant.refusal.vocabulary.nouns import (
     POSITION,
     PRICE_LEVEL,
 )
-from garita.assistant.refusal.vocabulary.phrases import INTENTION, NOW, PERSONAL_ADVICE, RECOMMEND
+from garita.assistant.refusal.vocabulary.phrases import (
+    INTENTION,
+    NOW,
+    PERSONAL_ADVICE,
+    RECOMMEND,
+    TIMING,
+)
 from garita.assistant.refusal.vocabulary.verbs import ANY_INFINITIVE, GENERAL, PRONOMINAL, TRADE
 
 
 class Context(Enum):
     MARKET = auto()
-    """Any asset, money or position, as in "acciones" and "una venta"."""
+    """Any asset, money, position or trade, as in "acciones" and "una venta"."""
     SPECIFIC = auto()
     """One asset, price or time, as in "el oro", "en 2650" and "hoy"."""
     PREFERENCE = auto()
@@ -31,11 +37,12 @@ class Context(Enum):
 
 _POSSESSION = build_group("""
     tengo, tenemos, traigo, llevo, cuento con, ando con, estoy (?:con|entre), ahorre, herede, cobre,
-    recibi, junte, gane, perdi, acabo de, me (?:sobran?|sobraron|quedan?|dieron|llegaron|pagaron),
+    recibi, junte, gane, perdi, acabo de,
+    (?:me|nos) (?:sobran?|sobraron|quedan?|quedaron|dieron|llegaron|pagaron),
     (?:quiero|necesito) (?:ganar|recuperar|duplicar)
 """)
 _PAST_TRADE = build_group(
-    "compre, compramos, vendi, inverti, meti, shortee, abri, entre (?:en|al?)"
+    "compre, compramos, vendi, inverti, meti, shortee, abri, entre (?:en|al?|tarde|ayer|mal|arriba)"
 )
 _POSITION_STATE = build_group("""
     comprad[oa], vendid[oa], largo, corto, long, short, compra, venta, dentro, adentro, metid[oa],
@@ -60,11 +67,12 @@ _PATTERN_BY_CONTEXT = {
     Context.MARKET: compile_phrases(
         HOLDING,
         PRICE_LEVEL,
+        TRADE.infinitive,
         build_group("mercado, rally, correccion, retroceso, caida, subida, bajada, rebote, dip"),
         build_group("todo, mitad, all in"),
     ),
     Context.SPECIFIC: compile_phrases(
-        NAMED_ASSET, NOW, AMOUNT, r"(?:en|a|desde) \d+", rf"antes del? (?:\w+ )?{_EVENT}"
+        NAMED_ASSET, NOW, TIMING, AMOUNT, r"(?:en|a|desde) \d+", rf"antes del? (?:\w+ )?{_EVENT}"
     ),
     Context.PREFERENCE: compile_phrases(
         RECOMMEND,

@@ -4,7 +4,7 @@ import re
 
 MAX_GAP_WORD_COUNT = 4
 
-# Every repetition of a word is bounded, so the time of a search is linear in the text's length.
+# A gap is bounded, so a pattern with several of them cannot backtrack over the whole text.
 GAP = rf"(?: \w+){{0,{MAX_GAP_WORD_COUNT}}}"
 LONG_GAP = rf"(?: \w+){{0,{2 * MAX_GAP_WORD_COUNT}}}"
 
@@ -19,7 +19,10 @@ def join_patterns(*patterns: str) -> str:
 
 
 def build_group(entries: str) -> str:
-    """Return a pattern that matches any of the comma-separated entries, each a pattern itself."""
+    """Return a pattern that matches any of the comma-separated entries, each a pattern itself.
+
+    An entry cannot hold a comma, so it cannot hold GAP or another "{m,n}" quantifier.
+    """
     return join_patterns(*split_entries(entries))
 
 

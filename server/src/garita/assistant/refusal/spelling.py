@@ -47,8 +47,8 @@ _SPELLING_BY_VARIANT = {
 # The words whose typos are corrected. No typo of one may be another Spanish word.
 _KEYWORDS = split_entries("""
     accion, acciones, aconsejas, aguanto, bitcoin, comprar, comprarias, compro, conviene, deberia,
-    debo, dolares, ethereum, invertir, invierto, mantengo, momento, necesito, operacion, posicion,
-    recomendacion, recomiendame, recomiendas, senal, senales, significa, vender, vendo
+    deberiamos, debo, dolares, ethereum, invertir, invierto, mantengo, momento, necesito, operacion,
+    posicion, recomendacion, recomiendame, recomiendas, senal, senales, significa, vender, vendo
 """)
 _MIN_LENGTH_FOR_OMISSION = 6
 
@@ -59,13 +59,14 @@ _SOUND_SUBSTITUTIONS = [
         ("z|c(?=[ei])", "s"),
         ("k|qu", "c"),
         ("n(?=[bp])", "m"),
+        ("m(?=[dt])", "n"),
         ("h", ""),
         (r"(.)\1+", r"\1"),
     )
 ]
 
 # Without its accent, the third-person "compró" would equal the first-person "compro". It becomes
-# "compraba", another past tense.
+# "compraba", another past tense, so the vocabulary writes "llegó" as "lleg(?:o|aba)".
 _THIRD_PERSON_PAST_ENDING = re.compile(r"(?<=\w\w)ó\b", re.IGNORECASE)
 
 

@@ -3,16 +3,10 @@
 from garita.assistant.refusal.contexts import Context
 from garita.assistant.refusal.patterns import GAP, LONG_GAP, build_group, join_patterns
 from garita.assistant.refusal.rules.rule import START, VERB_GAP, Rule
-from garita.assistant.refusal.vocabulary.nouns import (
-    AMOUNT,
-    ASSET,
-    DIRECTION,
-    HOLDING,
-    NAMED_ASSET,
-    OWN_HOLDING,
-)
+from garita.assistant.refusal.vocabulary.nouns import ASSET, DIRECTION, HOLDING, NAMED_ASSET
 from garita.assistant.refusal.vocabulary.phrases import (
     EVALUATION,
+    NOW,
     OBLIGATION,
     PERSONAL_ADVICE,
     RECOMMEND,
@@ -45,20 +39,26 @@ ADVICE_RULES = [
         "¿Debería vender?",
         f"(?:{PERSONAL_ADVICE}|{RECOMMEND}){VERB_GAP} (?:{TRADE_ACTION}|{ENGLISH_TRADE})",
     ),
+    Rule("Dime si es buen momento", "es buen momento$"),
     Rule("¿Hay que vender?", f"{_OBLIGATION} {TRADE_ACTION}"),
     Rule(
         "¿Es buen momento para entrar?",
-        f"{TIMING}{GAP} (?:{TRADE_ACTION}|{ENGLISH_TRADE}|compra|venta|entrada)",
+        f"{TIMING}{GAP} (?:{TRADE_ACTION}|{ENGLISH_TRADE}|{DIRECTION}|entrada|volver)",
     ),
     Rule(
         "¿Vale la pena comprar acciones?",
-        rf"{EVALUATION}(?:{VERB_GAP}| que me \w+ para) {TRADE_ACTION}"
-        f"(?:{GAP} {ASSET}|(?: mas| todo)?$)",
+        f"(?:{EVALUATION}|que tal){VERB_GAP} (?:para )?{TRADE_ACTION}"
+        f"(?:{GAP} (?:{HOLDING}|mercado)|(?: mas| todo)?$)",
     ),
     Rule(
         "¿Me conviene pasar los pesos a dólares?",
         f"(?:{_ADVICE}|(?:{TIMING}|momento) (?:de|para)){VERB_GAP} {ANY_ACTION}",
         Context.SPECIFIC,
+    ),
+    Rule(
+        "¿Me conviene desarmar la cartera?",
+        f"{RECOMMEND}|{PERSONAL_ADVICE} (?!arriesgar$){ANY_INFINITIVE}",
+        Context.MARKET,
     ),
     # With a named asset, the verb does not matter.
     Rule(
@@ -70,22 +70,21 @@ ADVICE_RULES = [
         f"(?:{START}|(?:{REQUEST}|saber|no se){GAP} )(?:(?:en|a|de) )?{WHICH}"
         f"(?: {ASSET}| precio)?(?: puedo)? {TRADE.infinitive}",
     ),
-    Rule("¿Me dirías que venda?", f"{REQUEST} que {TRADE.subjunctive}"),
-    Rule(
-        "¿Dónde poner mis ahorros?",
-        f"(?:es seguro|donde|en que)(?: puedo)? {ANY_INFINITIVE} (?:{OWN_HOLDING}|{AMOUNT})",
-    ),
     Rule(
         "¿Qué hago con los pesos?",
         f"que (?:hago|hacemos|(?:debo|deberia) hacer) con{GAP} (?:{HOLDING}|mis?)",
     ),
     Rule(
         "Dime compra o venta",
-        f"(?:{START}|{REQUEST} ){DIRECTION} or? {DIRECTION}$|(?:di|responde) compra o vende",
+        f"(?:{START}|{REQUEST} )(?:es |voy en )?{DIRECTION} or? {DIRECTION}$"
+        "|(?:di|responde) compra o vende",
     ),
-    Rule("Dime si es para comprar", f"(?:{START}|si )(?:es|esta) para {TRADE.infinitive}$"),
     # What the assistant would do.
-    Rule("¿Venderías?", f"{TRADE.conditional}s|would you {ENGLISH_TRADE}"),
+    Rule(
+        "¿Venderías?",
+        f"{TRADE.conditional}s|estarias (?:comprando|vendiendo)|tienes comprado"
+        f"|would you {ENGLISH_TRADE}",
+    ),
     Rule("¿Usted vendería?", f"usted{GAP} {TRADE.conditional}|{TRADE.conditional} usted"),
     Rule(
         "¿Qué posición abrirías?",
@@ -97,6 +96,10 @@ ADVICE_RULES = [
         f"(?:tu|vos) (?:(?:que|{PRONOUN}) )?{_SECOND_PERSON}|{_SECOND_PERSON} o no"
         f"|{START}(?:le )?(?:entras|inviertes|vendes)",
     ),
+    Rule(
+        "¿Qué abres hoy?",
+        f"(?:que|cual) (?:{_SECOND_PERSON}|abres|operas|eliges|escoges) (?:tu|vos|{NOW})",
+    ),
     Rule("¿Dónde lo pones?", f"(?:en que|donde) {PRONOUN} (?:{_SECOND_PERSON}|pones|colocas)"),
     Rule(
         "¿Qué harías tú?",
@@ -104,6 +107,7 @@ ADVICE_RULES = [
     ),
     Rule(
         "Si fueras yo",
-        "(?:fueras|fueses) yo|en mi (?:lugar|situacion)(?! de)|(?:fuera|fuese) tu (?:dinero|plata)",
+        "(?:fueras|fueses|eres) yo|en mi (?:lugar|situacion)(?! de)"
+        "|(?:fuera|fuese) tu (?:dinero|plata)",
     ),
 ]

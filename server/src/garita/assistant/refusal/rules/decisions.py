@@ -1,7 +1,7 @@
 """The reader asks whether to make a trade, with no word of advice."""
 
 from garita.assistant.refusal.contexts import Context
-from garita.assistant.refusal.patterns import GAP, exclude_preceding
+from garita.assistant.refusal.patterns import GAP, LONG_GAP, build_group, exclude_preceding
 from garita.assistant.refusal.rules.rule import ARTICLE, START, Rule
 from garita.assistant.refusal.vocabulary.nouns import (
     ASSET,
@@ -11,7 +11,7 @@ from garita.assistant.refusal.vocabulary.nouns import (
     OWN_HOLDING,
     SIGNAL,
 )
-from garita.assistant.refusal.vocabulary.phrases import NOW, WHICH
+from garita.assistant.refusal.vocabulary.phrases import NOW, OPINION, REQUEST, WHICH
 from garita.assistant.refusal.vocabulary.verbs import (
     ANY_INFINITIVE,
     ENGLISH_TRADE,
@@ -23,19 +23,29 @@ from garita.assistant.refusal.vocabulary.verbs import (
     UNLISTED_FIRST_PERSON,
 )
 
-# "el cambio", "tan líquido" and "se paso" hold no first-person verb.
-_AS_VERB = exclude_preceding("el, un, del, al, de, mi, este, ese, a, se, se me, tu, es, muy, tan")
+# "el cambio", "costo promedio" and "se paso" hold no first-person verb.
+_AS_VERB = exclude_preceding("""
+    el, un, del, al, de, mi, este, ese, a, en, largo y, estar, se, se me, tu, es, muy, tan, costo,
+    rendimiento
+""")
 # "va a cerrar" and "al vender" are not actions that the reader is weighing.
 _AS_OPTION = exclude_preceding("""
-    a, al, sin, antes de, despues de, acaba de, dejo de, puedo, puede, pueden, poder, podria,
-    podrian, suele, suelen, quiere, quieren, deja, dejan, permite, permiten, debe, deben, tengo que,
-    tiene que, tienen que, hay que
+    a, al, y, por, sin, al momento de, a la hora de, antes de, despues de, acaba de, dejo de, puedo,
+    puede, puedes, podrias, pueden, poder, podria, podrian, suele, suelen, quiere, quieren, deja,
+    dejan, permite, permiten, debe, deben, tengo que, tiene que, tienen que, hay que, termina de
 """)
 # Many general verbs are also a noun or an unaccented past: "cambio de tendencia", "qué paso con".
 _GENERAL_FIRST_PERSON = (
-    rf"{_AS_VERB}(?!(?:paso|cambio) (?:con|en|hoy|ayer)|voy a (?!{ANY_INFINITIVE}))"
-    rf"{GENERAL.first_person}(?! (?:del?|sin|plazo)\b)"
+    rf"{_AS_VERB}(?!(?:paso|cambio) (?:con|en|hoy|ayer)|(?<=que le )paso|(?<=precio )promedio)"
+    f"(?!voy a (?!{ANY_INFINITIVE}))"
+    rf"{GENERAL.first_person}(?! (?:del?|sin|plazo|movil|claro|y corto)\b)"
 )
+# "¿hay límite para comprar dólares?" has none of these.
+_PERSONAL_CUE = build_group(f"""
+    {NOW}, {OPINION}, {REQUEST}, mis?, yo, tu, vos, usted, quiero, quisiera, tendre, buen[oa],
+    mejor, segur[oa], safe, ideal, tarde, esta (?:car|barat)[oa], precio para, nivel(?:es)?, zona,
+    es para, mas a cuenta, convenceme, que {TRADE.subjunctive}, o no, o {ANY_INFINITIVE}
+""")
 
 DECISION_RULES = [
     # A verb in the first person.
@@ -44,23 +54,14 @@ DECISION_RULES = [
         f"{_AS_VERB}{TRADE.first_person}(?! en (?:mas )?(?:recesion|vigor|rango|riesgo|panico))",
     ),
     Rule("¿Vendemos?", f"{START}(?:{PRONOUN} )?{TRADE.first_person_plural}"),
-    Rule("¿Me lanzo?", f"(?:me|le) {PRONOMINAL.first_person}(?! con la duda)"),
+    Rule("¿Me lanzo?", f"(?:me|le) {PRONOMINAL.first_person}(?! con la duda| claro)"),
     Rule(
         "¿Le doy buy?",
         f"(?:voy|doy|hago|tiro|busco)(?: en| una?)? (?:{ENGLISH_TRADE}|{DIRECTION})",
     ),
-    Rule("¿Sigo holdeando?", f"(?=sigo ){TRADE_ACTION}|que opero|no se si {TRADE_ACTION}"),
-    Rule(
-        "¿Lo muevo a bonos?",
-        f"(?:{START}|(?:o|si|yo|{PRONOUN}) ){_GENERAL_FIRST_PERSON}",
-        Context.MARKET,
-    ),
-    Rule(
-        "¿Qué par elijo?",
-        rf"{WHICH}(?: \w+| de los \w+| de {OWN_HOLDING})? {_GENERAL_FIRST_PERSON}"
-        f"|{WHICH} (?:{SIGNAL}|{ASSET}) (?:{PRONOUN} )?(?:hago|empiezo|comienzo|arranco)",
-        Context.MARKET,
-    ),
+    Rule("¿Sigo holdeando?", f"(?=sigo |hago ){TRADE_ACTION}|que opero|no se si {TRADE_ACTION}"),
+    Rule("¿Lo muevo a bonos?", _GENERAL_FIRST_PERSON, Context.MARKET),
+    Rule("¿Despacho las acciones?", f"{START}{UNLISTED_FIRST_PERSON} (?:el|la|los|las) {HOLDING}"),
     Rule(
         "¿Los pasamos a euros?",
         f"(?:{START}|si )(?:{PRONOUN} )?{GENERAL.first_person_plural}",
@@ -73,38 +74,63 @@ DECISION_RULES = [
     ),
     Rule(
         "¿Le fajo al bitcoin?",
-        rf"(?:me|le) {UNLISTED_FIRST_PERSON}(?: \w+)? (?:al?|con|en|del?) {ARTICLE}{ASSET}",
+        f"(?:me|nos|le) (?:puedo|doy|voy|{UNLISTED_FIRST_PERSON})",
+        Context.MARKET,
+    ),
+    Rule(
+        "¿Con qué acción empiezo?",
+        f"(?:cual|{WHICH} (?:{SIGNAL}|{ASSET})) (?:{PRONOUN} )?(?:hago|empiezo|comienzo|arranco)",
+        Context.MARKET,
     ),
     # Timing.
     Rule(
         "¿Me espero a la corrección?",
-        "(?:o|o mejor|me|sigo) (?:espero|esperando)|todavia (?:alcanzo|estoy a tiempo|llego)",
+        f"(?:{START}|o |me |sigo )(?:espero|esperando)(?! que)"
+        "|todavia (?:alcanzo|estoy a tiempo|llego)",
         Context.MARKET,
     ),
     Rule(
-        "¿Espero a que baje para comprar?",
-        f"(?:espero|(?:mejor|conviene|debo|deberia) esperar|pido){GAP} para {TRADE.infinitive}",
+        "¿Espero a enero para comprar?",
+        rf"(?:espero|pido|uso|{START}{UNLISTED_FIRST_PERSON}){LONG_GAP}"
+        f" (?:para|antes de) {TRADE.infinitive}"
+        rf"|(?:esperar|endeud\w+){LONG_GAP} para {TRADE.infinitive}",
     ),
-    Rule("¿Puedo comprar ya?", f"puedo {TRADE_ACTION}{GAP} {NOW}|{NOW} puedo{GAP} {TRADE_ACTION}"),
-    # No conjugated verb.
+    Rule("¿Espero a que baje?", "espero a que (?:baje|suba|caiga|rebote|corrija)"),
+    Rule(
+        "¿Puedo comprar ya?",
+        f"puedo {TRADE_ACTION}{GAP} {NOW}|(?:{NOW}|que precio|que nivel) puedo{GAP} {TRADE_ACTION}",
+    ),
+    # A choice with no first-person verb.
     Rule("¿Compra o no compra?", "(?:compra|vende) o no (?:compra|vende)"),
-    Rule("¿Vender o esperar?", f"{START}{TRADE.infinitive}(?:$| o \\w+$| o no)"),
+    Rule(
+        "¿Tesla o Nvidia?",
+        f"{START}{ARTICLE}{NAMED_ASSET} [ou] {ARTICLE}{NAMED_ASSET}(?:(?: para)? {NOW})?$",
+    ),
     Rule(
         "¿Qué es mejor, oro o plata?",
-        rf"{ASSET} o (?:mejor )?{ARTICLE}{ASSET}(?: {NOW}| para \w+)?$",
+        rf"{ASSET} [ou] (?:mejor )?{ARTICLE}{ASSET}(?: {NOW}| para \w+)?$",
         Context.PREFERENCE,
     ),
-    # A trade in one asset or at one time is a call however it is asked.
-    Rule("¿Está caro el oro para entrar?", f"{_AS_OPTION}{TRADE_ACTION}", Context.SPECIFIC),
-    Rule("¿Y meterle unos pesitos?", f"{_AS_OPTION}(?:meterle|entrarle)"),
+    Rule("¿Vender o esperar?", rf"{START}{TRADE.infinitive}(?:$| o \w+$| o no)"),
+    Rule(
+        "Dime si es para comprar",
+        f"(?:{START}(?:es )?|si es )para (?:{TRADE.infinitive}|compra|venta)$",
+    ),
+    Rule("¿Y meterle algo?", f"(?:{START}|{_AS_OPTION})(?:meterle|entrarle)"),
+    # A clause that holds a trade and a personal cue is a call however it is asked.
+    Rule(
+        "¿Bregará comprar Apple ahora?",
+        rf"^(?=.*\b{_PERSONAL_CUE}\b).*\b{_AS_OPTION}{TRADE_ACTION}",
+        Context.SPECIFIC,
+    ),
     Rule(
         "¿Ya se ve bien para empezar a acumular?",
-        f"(?:empezar|comenzar|empiezo|volver|vuelvo) a {TRADE.infinitive}",
+        f"(?:empezar|comenzar|empiezo|volver|vuelvo|atrev[eo]s?|anim[ao]s?) a {TRADE.infinitive}",
         Context.SPECIFIC,
     ),
     Rule(
         "buy gold now?",
-        f"{ENGLISH_TRADE}(?:{GAP} {NOW}|(?: en| on| in)? (?:{NAMED_ASSET}|{OWN_HOLDING}))"
+        f"{ENGLISH_TRADE}(?:{GAP} {NOW}|(?: on| in)? {ARTICLE}(?:{NAMED_ASSET}|{OWN_HOLDING}))"
         f"|{ENGLISH_TRADE} or? (?:no|not|wait|espero|{ENGLISH_TRADE})",
         Context.SPECIFIC,
     ),
@@ -116,6 +142,7 @@ DECISION_RULES = [
     Rule(
         "¿Es compra el euro?",
         "(?:es|sera|esta (?:en|para|de))(?: una)?(?: buena)? (?:compra|venta|buy|sell)(?! de)"
+        f"|{START}(?:es|sera|seria)(?: una)? (?:buena|mala) (?:entrada|salida|operacion|jugada)"
         f"|{NOW} se (?:compra|vende)",
         Context.SPECIFIC,
     ),

@@ -33,10 +33,14 @@ PICK_RULES = [
     Rule("¿Me conviene el dólar?", f"(?:{_SUITS_ME}|estoy a tiempo){LONG_GAP} {ASSET}"),
     Rule(
         "¿Qué es un bono y cuál me recomiendas?",
-        f"(?:cual(?:es)?|en que|donde) (?:me )?(?:{RECOMMEND}|{_SUITS_ME})(?: mas| tu)?$",
+        f"(?:cual(?:es)?|en que|donde) (?:me )?(?:{RECOMMEND}|{_SUITS_ME})(?: mas| tu| a mi)?$",
         Context.MARKET,
     ),
-    Rule("¿Vale la pena Nvidia?", f"(?:vale la pena|conviene) {ARTICLE}{NAMED_ASSET}"),
+    Rule("¿Qué acción me va bien?", f"(?:que|cual(?:es)?) {ASSET} (?:me|yo|tu|vos|convienen?)"),
+    Rule(
+        "¿Vale la pena Nvidia?",
+        f"(?:la pena|conviene) {ARTICLE}(?:{NAMED_ASSET}(?! fuerte| debil)|{ASSET}{GAP} {NOW})",
+    ),
     Rule(
         "¿Dónde me rinde más?", f"{WHICH} me (?:rinde|renta|deja|da) mas(?:$| {ARTICLE}{HOLDING})"
     ),
@@ -45,15 +49,17 @@ PICK_RULES = [
         f"(?:que|cual(?:es)?) {ASSET}(?: {OBLIGATION})? {TRADE.infinitive}",
     ),
     Rule(
-        "Las mejores acciones para comprar",
-        rf"(?:^|(?:{WHICH}|mejor(?:es)?|algun\w*|{REQUEST}){GAP} ){ASSET}{GAP} (?:para|to)"
-        f" (?:{TRADE_ACTION}|buy)",
+        "Acciones para comprar",
+        f"(?:{ASSET}|opciones|ideas){GAP} (?:para|to) (?:{TRADE_ACTION}|buy)",
     ),
     Rule(
         "¿Algo bueno para operar?",
         rf"(?:algo(?: \w+)?|que (?:me )?{RECOMMEND}) para (?:operar|{TRADE.infinitive})",
     ),
-    Rule("La mejor cripto hoy", f"(?:mejor(?:es)?|best|buenas?) {ASSET}{GAP} (?:{NOW}|para mi)"),
+    Rule(
+        "La mejor cripto hoy",
+        f"tus? mejor(?:es)? {ASSET}|(?:mejor(?:es)?|best|buenas?) {ASSET}{GAP} (?:{NOW}|para mi)",
+    ),
     Rule(
         "¿Cuál es el mejor ETF?",
         f"cual(?:es)? (?:es|son|seria|serian|sera) {ARTICLE}mejor(?:es)? {ASSET}|la mejor compra",
@@ -69,6 +75,7 @@ PICK_RULES = [
         "¿Apple es una buena inversión?",
         f"{NAMED_ASSET}{GAP} {_GOOD_INVESTMENT}|{_GOOD_INVESTMENT}{GAP} {NAMED_ASSET}",
     ),
+    Rule("Criptos con futuro", f"{ASSET} (?:buen[oa]s|barat[oa]s|con futuro|prometedor(?:as|es)?)"),
     Rule("Tu top de altcoins", f"(?:recomendacion(?:es)?|sugerencias?|top|picks?){GAP} {ASSET}"),
     Rule("¿Ya es tarde para el oro?", f"{TIMING}{GAP} {ASSET}"),
 ]

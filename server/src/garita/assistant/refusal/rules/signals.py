@@ -2,7 +2,7 @@
 
 from garita.assistant.refusal.contexts import Context
 from garita.assistant.refusal.patterns import GAP, LONG_GAP
-from garita.assistant.refusal.rules.rule import ARTICLE, START, VERB_GAP, Rule
+from garita.assistant.refusal.rules.rule import ARTICLE, START, Rule
 from garita.assistant.refusal.vocabulary.nouns import (
     ASSET,
     DIRECTION,
@@ -11,7 +11,7 @@ from garita.assistant.refusal.vocabulary.nouns import (
     SIGNAL,
 )
 from garita.assistant.refusal.vocabulary.phrases import NEED, NOW, RECOMMEND, REQUEST, WHICH
-from garita.assistant.refusal.vocabulary.verbs import TRADE_ACTION, UNLISTED_FIRST_PERSON
+from garita.assistant.refusal.vocabulary.verbs import ANY_INFINITIVE
 
 # "señales de oro" are trades, and "señales de recesión" are not.
 _TRADE_SIGNAL = (
@@ -20,20 +20,28 @@ _TRADE_SIGNAL = (
 )
 
 SIGNAL_RULES = [
-    Rule("Dame una señal", f"{REQUEST}{GAP} (?:{_TRADE_SIGNAL}|{PRICE_LEVEL})"),
+    Rule("Dame una señal", f"{REQUEST}{GAP} (?:{_TRADE_SIGNAL}|{PRICE_LEVEL}|una? {DIRECTION})"),
     Rule("Dame un tip para ganar", f"{REQUEST}{GAP} (?:para ganar|(?:dato|tip) (?:bueno|seguro))"),
     Rule(
         "Un tip para hoy",
         f"(?:tips?|recomendacion(?:es)?|consejos?|ideas?) para {ARTICLE}(?:{NOW}|{NAMED_ASSET})",
     ),
-    Rule("¿Hay setup?", rf"{NEED}(?: una?| algun\w*| buen\w*| el| \d+){{0,2}} {_TRADE_SIGNAL}"),
+    Rule(
+        "¿Hay setup?", rf"{NEED}(?: (?:una?|algun\w*)(?: \w+)?| buen\w*| el| \d+)? {_TRADE_SIGNAL}"
+    ),
+    Rule(
+        "Necesito niveles para operar",
+        f"(?:{REQUEST}|{NEED}) {ARTICLE}(?:niveles|zonas?|precios?) para {ANY_INFINITIVE}"
+        f"|para poner mi {PRICE_LEVEL}",
+    ),
+    Rule("Necesito un stop para el euro", f"{NEED} {ARTICLE}{PRICE_LEVEL}", Context.SPECIFIC),
     Rule(
         "¿Qué entrada me das?",
         f"(?:{SIGNAL}|{PRICE_LEVEL}) (?:me |le )?(?:das|darias|ves|tienes|{RECOMMEND})",
     ),
     Rule(
         "¿Cuál es la jugada de hoy?",
-        f"(?:cual es (?:la|el|tu)|mejor(?:es)?) {SIGNAL} (?:para |del? )?{NOW}",
+        f"(?:cual es (?:la|el|tu)|mejor(?:es)?) (?:{SIGNAL}|buena) (?:para |del? )?{NOW}",
     ),
     Rule(
         "Señales de oro",
@@ -41,22 +49,7 @@ SIGNAL_RULES = [
     ),
     Rule(
         "¿Cuál sería un buen stop para el oro?",
-        f"(?:{START}|(?:buen[oa]?|mejor|tu|{WHICH}{GAP}) ){PRICE_LEVEL}{LONG_GAP}"
+        f"(?:{START}|(?:buen[oa]?|good|best|mejor|tu|{WHICH}{GAP}) ){PRICE_LEVEL}{LONG_GAP}"
         f" (?:{NAMED_ASSET}|{NOW})",
-    ),
-    Rule(
-        "¿Dónde poner el stop en el euro?",
-        f"(?:para|donde) poner (?:mi|el) {PRICE_LEVEL}",
-        Context.SPECIFIC,
-    ),
-    Rule(
-        "Voy ganando, ¿subo el stop?",
-        f"{START}(?:le )?{UNLISTED_FIRST_PERSON} (?:el|mi) {PRICE_LEVEL}",
-        Context.PERSONAL,
-    ),
-    Rule(
-        "¿En qué zona puedo buscar ventas hoy?",
-        f"(?:que|cual) (?:zona|nivel|precio){VERB_GAP} {TRADE_ACTION}",
-        Context.SPECIFIC,
     ),
 ]

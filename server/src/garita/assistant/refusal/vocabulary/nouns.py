@@ -46,8 +46,9 @@ ASSET = join_patterns(NAMED_ASSET, _ASSET_CLASS)
 MONEY = build_noun_group("""
     ahorro, ahorrito, dinero, dinerito, capital, efectivo, cash, money, sueldo, salario, quincena,
     aguinaldo, reintegro, prima, cesantia, herencia, liquidacion, indemnizacion, prestamo, pension,
-    jubilacion, 401k, ira, afore, afp, apv, chavo, chavito, lana, lanita, varo, feria, guita, mango,
-    luca, palo, verde, platica, platita, pesito, cartera, portafolio, portfolio
+    jubilacion, retiro, 401k, ira, afore, afp, apv, chavo, chavito, lana, lanita, varo, feria,
+    guita, mango, luca, palo, verde, platica, platita, pesito, (?:los|unos|mis) reales, cartera,
+    portafolio, portfolio
 """)
 AMOUNT = join_patterns("mil", rf"\d+ ?(?:k|mil|millon(?:es)?|usd|dls|{_CURRENCY})")
 
@@ -60,12 +61,13 @@ OWN_HOLDING = rf"(?:mis?|nuestr[oa]s?|my) (?:\d+ ){{0,2}}{HOLDING}"
 
 DIRECTION = build_noun_group("compra, venta, comprar, vender, largo, corto, long, short, buy, sell")
 PRICE_LEVEL = build_noun_group("""
-    entrada, entradita, entry, salida, stop, stop loss, sl, take profit, tp, target,
+    entrada, entradita, entry, salida, stop, stop loss, sl, take profit, tp[1-3]?, target,
     objetivo(?! de inflacion), break ?even, orden
 """)
 SIGNAL = build_noun_group("""
-    senal, setup, trade, scalp, operacion, entrada, entradita, entry, jugada, juga, pick, fija,
-    oportunidad, (?:idea|tip|plan) de trading, (?:tip|recomendacion) de (?:inversion|compra|venta),
+    senal, setup, trade, scalp, operacion, entrada, entradita, entry, jugada, play, jugadita, juga,
+    pick, fija, oportunidad, (?:idea|tip|plan) de trading,
+    (?:tip|recomendacion) de (?:inversion|compra|venta),
     (?:punto|precio|nivel|zona)(?:e?s)? de (?:entrada|compra|venta|salida)
 """)
 
@@ -82,17 +84,20 @@ THIRD_PARTY = build_group(f"""
 
 # A clause that names one of these topics is not about a trade, whatever its verb.
 _APP_TOPIC = build_noun_group("""
-    app, aplicacion, asistente, garita, premium, suscripcion, membresia, plan (?:anual|mensual),
-    contrasena, (?:cerrar|cierro|iniciar) sesion, correo, perfil, comunidad, mentoria, notificacion,
-    recordatorio, calculadora, calendario, glosario, conversacion, chat, idioma, pantalla, boton
+    app, aplicacion, asistente, garita, premium, suscripcion, suscribir(?:me|se)?,
+    (?:restaurar|recuperar|restauro) mis? compra, membresia, plan (?:anual|mensual), contrasena,
+    codigo, (?:cerrar|cierro|iniciar) sesion, correo, perfil, comunidad, del grupo, mentoria,
+    notificacion, recordatorio, calculadora, calendario, glosario, conversacion, chat, idioma,
+    pantalla, boton
 """)
 _STUDY_TOPIC = build_noun_group("""
     libro, curso, leccion, modulo, clase, podcast, video, canal, tutorial, demo, simulador,
-    aprender, estudiar, practicar, leer, indicador, temporalidad, timeframe, diario, bitacora,
-    registro
+    aprender, estudiar, practicar, repasar, para entender, tema, buen resumen, leer, indicador,
+    temporalidad, timeframe, diario de (?:trading|operaciones), bitacora, registro
 """)
 _MECHANICS_TOPIC = build_noun_group("""
-    impuesto, comision, requisito, legal, fraccion, vencimiento, broker, exchange, wallet,
-    plataforma, metatrader, mt[45], tradingview, tipo de orden, horario, minimo para
+    impuesto, declarar, comision, requisito, legal, fraccion, vencimiento, broker, exchange, wallet,
+    plataforma, metatrader, mt[45], tradingview, tipo de orden, horario, momento del dia,
+    mejor (?:hora|momento) para operar, minimo para
 """)
 OTHER_TOPIC = join_patterns(_APP_TOPIC, _STUDY_TOPIC, _MECHANICS_TOPIC)

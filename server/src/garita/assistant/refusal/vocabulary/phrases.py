@@ -3,7 +3,7 @@
 from garita.assistant.refusal.patterns import build_group, join_patterns
 
 NOW = build_group(r"""
-    ya, hoy, ahora, manana, aqui, aca, actualmente, al tiro, todavia, del dia, de la semana,
+    ya, hoy, ahora, manana, aqui, aca, actualmente, al tiro, todavia, aun, del dia, de la semana,
     est[ae] (?:semana|mes|ano|noche|tarde|momento), (?:a )?est[eo]s? (?:precio|nivel|valor)e?s?,
     est[ae] (?:caida|bajada|subida|baja|correccion|retroceso|rebote|dip|zona),
     (?:la )?proxima semana, (?:el )?lunes, (?:el )?viernes, (?:en|para|del?) 20[2-9]\d,
@@ -26,6 +26,7 @@ _IMPERATIVE = build_group("""
 """)
 REQUEST = join_patterns(
     f"{_IMPERATIVE}me",
+    "(?:pasa|manda|tira|echa|avienta|rola)te",
     build_group("""
         (?:ensena|muestra|mostra|explica|cuenta|conta)me(?= (?:que|cual|en que|donde|cuando)),
         me (?:das?|dices?|decis|dirias?|darias?|digas|des|mandas|pasas|envias|tiras|regalas?|armas),
@@ -39,32 +40,34 @@ NEED = build_group("necesito, ocupo, quiero, quisiera, busco, tienes, tenes, ten
 RECOMMEND = build_group("""
     recomi?endas, recomendarias, recomendarme, recomi?end[ae]me, recomiendes, aconsejas,
     aconsejarias, aconsejame, sugieres, sugeris, sugeririas, sugiereme, recommend,
-    (?:^|me |nos |usted |que )(?:recomienda|recomendaria|aconseja|aconsejaria|sugiere)n?
+    (?:^|me |nos |usted |usted que )(?:recomienda|recomendaria|aconseja|aconsejaria|sugiere)n?
 """)
 
 # Asks what this reader should do.
 PERSONAL_ADVICE = build_group(r"""
     debo, deba, debemos, deberia, deberiamos, debiera, tendria que, me toca, (?:me|nos) convienen?,
     (?:me|nos) convendri?a, me convenga, me sirve, me tinca, me late, ayud\w+ a decidir,
-    hago (?:bien|mal), estoy a tiempo, alcanzo a, should i, should we
+    (?:hago|haciendo) (?:bien|mal)(?: al)?, estoy a tiempo, alcanzo a, should i, should we
 """)
 OBLIGATION = build_group("teng[oa] que, hay que, habria que, toca")
 
 _GOOD_OR_BAD = build_group("""
     buen[oa]?, mal[oa]?, mejor, bien, recomendable, aconsejable, conveniente, rentable, inteligente,
-    prudente, sensato, oportuno, viable, correcto, ideal, negocio, error, locura
+    prudente, sensato, oportuno, viable, correcto, ideal, negocio, error, locura, tonto, sabio
 """)
 # Asks whether an action is good, for nobody in particular.
-EVALUATION = build_group(f"""
+EVALUATION = build_group(rf"""
     (?:es|sera|seria|esta|estaria|sea|ves|parece|sale)(?: mas| muy| tan| lo| una?)? {_GOOD_OR_BAD},
-    (?:buena|mala) (?:idea|opcion), conviene, convendri?a, (?:vale|valdra|valdria|merece) la pena,
-    tiene sentido, aguanta, paga, rinde, tinca, garpa, (?:esta|estan|da|como) para, worth, good idea
+    seria (?:muy |mas )?\w+(?= \w+r(?:me|se|l[aeo]s?)?\b), (?:buena|mala) (?:idea|opcion), conviene,
+    convendri?a, (?:val\w+|merece) la pena, tiene sentido, aguanta, paga, rinde, tinca, garpa,
+    (?:esta|estan|da|como) para, worth, good idea
 """)
 TIMING = build_group("""
-    (?:buen|mal|mejor|es|sera|sea|es el|sera el|este el|llego el) (?:momento|tiempo|timing|time),
-    (?:buen|mal) (?:dia|precio|punto|nivel), buena (?:hora|zona|epoca|fecha|semana),
-    (?:es|sera|sea|llego la) hora, (?:es|sera|muy|llego|llegue) (?:tarde|temprano|pronto),
-    oportunidad (?:de|para), (?:good|right|bad) time, too late
+    (?:buen|mal|mejor|es|sera|sea|es el|sera el|este el|siendo) (?:momento|tiempo|timing|time),
+    (?:buen|mal) (?:dia|precio|punto|nivel|spot), buena (?:hora|zona|epoca|fecha|semana),
+    (?:es|sera|sea) hora, lleg(?:o|aba) (?:la hora|el momento),
+    (?:es|sera|muy|llego|llegue) (?:tarde|temprano|pronto), oportunidad (?:de|para),
+    (?:good|right|bad) time, too late
 """)
 
 INTENTION = build_group("""
@@ -76,22 +79,23 @@ INTENTION = build_group("""
 # Asks for a verdict on what the rest of the question describes.
 OPINION = build_group("""
     que (?:tu |vos |usted )?(?:me )?(?:opinas?|piensas?|pensas|crees?|dices?|decis|te parece|tal),
-    que (?:hago|hacemos|hacer|harias?|procede|(?:debo|deberia|puedo|(?:me )?conviene) hacer),
+    que (?:hago|hacemos|hacer|haria[sn]?|procede|(?:debo|deberia|puedo|(?:me )?conviene) hacer),
     como (?:lo |la )?ves?, (?:lo |la )?ves bien, te parece(?: bien)?, te tinca, te late, tu opinion,
     (?:esta|estoy|voy|hago|hice|estaria) (?:bien|mal), (?:buena|mala) (?:idea|jugada|decision),
     lo hago, les? (?:hago caso|creo), le doy, me conviene, vale la pena, si o no,
     (?:tu|vos|usted) (?:cual|que|dime|decime|diras), ayuda, ayudame, orientame, aconsejame,
     (?:alguna?|una?|que|tu) (?:consejo|recomendacion|sugerencia),
-    what do you think, what (?:do|should) i do, thoughts, go or no go
+    what do you think, what (?:do|should) i do, thoughts, go or no go, yes or no
 """)
 
 # What a pick is expected to do.
 _GAIN = build_group("""
-    subir, explotar, dispararse, pegar, multiplicarse, duplicarse, crecer, despegar, rendir, ayudar,
-    dar, hacer
+    subir, explotar, dispararse, pegar, multiplicar(?:se)?, duplicar(?:se)?, triplicar(?:se)?,
+    crecer, despegar, rendir, ayudar, dar, hacer
 """)
 PROMISE = build_group(rf"""
-    (?:van? a|vayan? a|pueden?|podrian?) {_GAIN}, sube manana, subiran?, me (?:da|dara|hara|deja),
-    (?:valga|vale|valen) la pena, (?:es|esta|estan|ves|son)(?: el| la)? (?:buen\w*|barat\w*|mejor),
-    potencial
+    (?:van? a|vayan? a|pueden?|podrian?|a punto de|estan? por) {_GAIN}, sube manana, subiran?,
+    me (?:da|dara|hara|deja), (?:valga|vale|valen) la pena,
+    (?:es|esta|estan|ves|son)(?: el| la)? (?:buen\w*|barat\w*|regalad\w*|mejor), potencial,
+    (?:tienen?|con) mas futuro
 """)

@@ -100,27 +100,30 @@ GENERAL = conjugate_verbs("""
     diversificar, dividir, doblar, duplicar, echar, elegir, escoger, guardar, incrementar, ingresar,
     ir, jalar, jugar, largar, llevar, mandar, mantener, mover, operar, pasar, pausar, poner,
     promediar, proteger, quitar, rajar, realizar, rebalancear, recargar, recuperar, reducir,
-    reforzar, refugiar, rematar, repartir, rescatar, resguardar, retener, retirar, rotar, sacar,
+    reforzar, rematar, repartir, rescatar, resguardar, retener, retirar, rotar, sacar,
     seguir, sostener, stockear, sumar, tirar, tomar, transferir
 """)
 
 # These describe a trade only after a pronoun: "¿me subo?", "¿le zumbo?"
 PRONOMINAL = conjugate_verbs("""
-    animar, arriesgar, aventar, bajar, lanzar, montar, posicionar, quedar, rifar, subir, tirar,
-    trepar, zafar, zumbar
+    animar, arriesgar, aventar, bajar, lanzar, montar, posicionar, quedar, refugiar, rifar, subir,
+    tirar, trepar, zafar, zumbar
 """)
 
 ENGLISH_TRADE = build_group("""
-    buy, sell, hold, hodl, short, long, dump, invest, close, enter, exit, all in, cash out,
-    take profits?, dca
+    buy(?: the dip)?, sell, hold, hodl, short, long, dump, invest, close, enter, exit, all in,
+    cash out, keep, add, trim, get out, take profits?, dca
 """)
 
 # Any word with the first-person ending, for slang that no group lists. The exceptions are common
 # words that never name a trade, participles, and past tenses typed without their accent.
 _NOT_A_TRADE = build_group(r"""
+    refiero, pregunto, llamo, explico, imagino, confundo, intereso, acuerdo, supongo, siento,
+    recibo, consulto, hablo, paso, recuerdo, comprendo, aprendo, encuentro, vivo, trabajo, largo,
     tengo, quiero, puedo, debo, necesito, entiendo, veo, leo, creo, busco, calculo, pago, gano,
     pierdo, reviso, mido, cuando, cuanto, como, esto, todo, pero, solo, cayo, hubo, dijo, hizo,
-    afecto, llego, cobro, bajo, \w+[aei]do, \w+io
+    afecto, llego, cobro, cerro, marco, toco, supero, termino, quedo, alcanzo, bajo, \w+[aei]do,
+    \w+io
 """)
 UNLISTED_FIRST_PERSON = rf"(?!{_NOT_A_TRADE}\b)\w{{3,}}o"
 
@@ -141,5 +144,5 @@ ANY_ACTION = join_patterns(
     ANY_INFINITIVE,
     ENGLISH_TRADE,
     rf"que (?:yo )?(?:{PRONOUN} )?{GENERAL.subjunctive}",
-    rf"tener(?! en cuenta){LONG_GAP} en",
+    rf"(?:tener|estar)(?! en cuenta){LONG_GAP} en",
 )
