@@ -60,12 +60,8 @@ function SummaryRow({ label, value }: { label: string; value: string }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
-      <Text color="textTertiary" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="bodyStrong" align="right" style={styles.value}>
-        {value}
-      </Text>
+      <Text color="textTertiary">{label}</Text>
+      <Text variant="bodyStrong">{value}</Text>
     </View>
   );
 }
@@ -84,10 +80,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  label: { maxWidth: '55%' },
-  value: { flex: 1 },
 }));

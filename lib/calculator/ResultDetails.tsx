@@ -88,5 +88,5 @@ export function ContractSummary({ calculator }: { calculator: Calculator }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', gap: spacing.sm },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

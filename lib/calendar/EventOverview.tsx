@@ -100,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   pending: { marginTop: spacing.sm },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     marginTop: spacing.sm,
     paddingVertical: spacing.md,

@@ -117,6 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xxxl },
   title: { flex: 1 },
   cancelledTitle: { textDecorationLine: 'line-through' },
-  figures: { flexDirection: 'row', gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   reminder: { position: 'absolute', top: 0, right: spacing.sm },
 }));

@@ -11,6 +11,8 @@ import { GUTTER, spacing } from '@/lib/theme/tokens';
 
 import { formatWeekRange } from './week';
 
+const MAX_FONT_SCALE = 1.3;
+
 interface WeekNavigatorProps {
   weekStart: Date;
   now: Date;
@@ -29,11 +31,13 @@ export function WeekNavigator({ weekStart, now, onChange }: WeekNavigatorProps) 
       <Text
         variant="bodyStrong"
         aria-live="polite"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.title}
       >
         {isCurrentWeek ? t`Esta semana` : range}
-        {isCurrentWeek && <Text color="textTertiary">{` · ${range}`}</Text>}
+        {isCurrentWeek && (
+          <Text color="textTertiary" maxFontSizeMultiplier={MAX_FONT_SCALE}>{` · ${range}`}</Text>
+        )}
       </Text>
       {!isCurrentWeek && <Button compact variant="text" label={t`Hoy`} onPress={onChange} />}
       <IconButton

@@ -7,10 +7,12 @@ import { fontFamilies, radii, spacing } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Hidden with large text, where long words need its width. */
   icon?: IconName;
   /** Replaces the icon tile, for example with a Flag. */
   leading?: ReactNode;
@@ -40,6 +42,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const titleColor = destructive ? 'negative' : 'textPrimary';
 
   function renderDefaultTrailing() {
@@ -52,7 +55,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !hasLargeText && (
         <View style={styles.iconTile}>
           <Icon name={icon} size={18} color={titleColor} />
         </View>

@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/tokens';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigate-back';
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
 interface StackHeaderProps {
   title?: string;
@@ -17,9 +18,12 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, actions, dismissIcon = 'back' }: StackHeaderProps) {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
+  // Equal sides centre the title, but a text action with large text is wider than its side.
+  const sideStyle = [styles.side, hasLargeText && actions ? null : styles.equalSide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={dismissIcon === 'back' ? 'arrow-left' : 'x'}
           label={dismissIcon === 'back' ? t`Volver` : t`Cerrar`}
@@ -31,13 +35,14 @@ export function StackHeader({ title, actions, dismissIcon = 'back' }: StackHeade
           role="heading"
           variant="rowTitle"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -49,7 +54,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  equalSide: { flexBasis: 0 },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, maxWidth: '60%' },
 });

@@ -4,11 +4,17 @@ import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
+import { useHasLargeText } from './use-has-large-text';
 
-/** A labelled figure. Several in a row share its width equally. */
+/** A labelled figure. Several share a wrapping row: equally, or by content with large text. */
 export function Stat({ label, value, color }: { label: string; value: string; color?: ColorName }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.stat}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.stat, hasLargeText ? styles.contentWidth : styles.equalWidth]}
+    >
       <Text variant="footnote" color="textTertiary">
         {label}
       </Text>
@@ -20,5 +26,7 @@ export function Stat({ label, value, color }: { label: string; value: string; co
 }
 
 const styles = StyleSheet.create({
-  stat: { flex: 1, gap: spacing.xxs },
+  stat: { flexGrow: 1, gap: spacing.xxs },
+  equalWidth: { flexBasis: 0 },
+  contentWidth: { maxWidth: '100%', paddingRight: spacing.sm },
 });

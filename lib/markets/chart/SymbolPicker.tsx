@@ -11,6 +11,7 @@ import { QueryState } from '@/lib/components/QueryState';
 import { Sheet } from '@/lib/components/Sheet';
 import { Skeleton, SkeletonGroup } from '@/lib/components/Skeleton';
 import { Text } from '@/lib/components/Text';
+import { useHasLargeText } from '@/lib/components/use-has-large-text';
 import { formatTimeAgo } from '@/lib/format/relative-time';
 import { useCurrentTime } from '@/lib/format/use-current-time';
 import { radii, spacing } from '@/lib/theme/tokens';
@@ -81,10 +82,11 @@ export function SymbolPicker({ visible, selectedSymbol, onSelect, onClose }: Sym
 function OptionQuote({ symbol, isSelected }: { symbol: string; isSelected: boolean }) {
   const now = useCurrentTime();
   const { data: quote } = useQuoteQuery(symbol);
+  const hasLargeText = useHasLargeText();
   const isStale = quote && isQuoteStale(quote, now);
 
   return (
-    <View style={styles.trailing}>
+    <View style={hasLargeText ? styles.stackedTrailing : styles.trailing}>
       {isSelected && <Icon name="check" color="positive" />}
       {quote && (
         <View style={styles.figures}>
@@ -106,5 +108,6 @@ function OptionQuote({ symbol, isSelected }: { symbol: string; isSelected: boole
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedTrailing: { alignItems: 'flex-end' },
   figures: { alignItems: 'flex-end' },
 });

@@ -13,10 +13,14 @@ export function OutcomeBar({ outcome, isLikeliest }: { outcome: Outcome; isLikel
   return (
     <View accessible style={styles.outcome}>
       <View style={styles.row}>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text variant="caption" color="textTertiary" style={styles.range}>
-          {onlyRange && `${formatTargetRange(onlyRange)}%`}
-        </Text>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong">{label}</Text>
+          {onlyRange && (
+            <Text variant="caption" color="textTertiary">
+              {formatTargetRange(onlyRange)}%
+            </Text>
+          )}
+        </View>
         <Text variant="sectionTitle" tabular>
           {formatProbability(probability)}
         </Text>
@@ -41,8 +45,15 @@ export function OutcomeBar({ outcome, isLikeliest }: { outcome: Outcome; isLikel
 
 const useStyles = createThemedStyles((colors) => ({
   outcome: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  range: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  range: { flex: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.surfaceVariant },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.outline },
   likeliest: { backgroundColor: colors.primary },
