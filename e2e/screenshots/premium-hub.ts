@@ -72,6 +72,7 @@ export const scenes: Scene[] = [
   }),
   ...createStateScenes('hub', '/premium', '/course'),
   ...createStateScenes('course', '/course', '/course'),
+  ...createStateScenes('lesson', '/lessons/unknown', '/course'),
   ...createStateScenes('mentorship', '/mentorship', '/mentorship-sessions'),
   ...createStateScenes('support', '/support', '/support/tickets'),
   createMemberScene('course-empty', '/course', {

@@ -22,6 +22,14 @@ const openExplanation = (page: Page) => page.getByRole('button', { name: 'Explic
 export const scenes: Scene[] = [
   { name: 'tools', path: '/tools', settings: { calculatorForm: FORM } },
   {
+    name: 'tools-end',
+    path: '/tools',
+    async prepare(page) {
+      await page.getByText('Londres').waitFor();
+      await page.getByText('Curso, mentoría y comunidad').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'tools-without-data',
     path: '/tools',
     beforeLoad: (page, garita) => failRequests(page, garita, '/markets'),
@@ -76,6 +84,11 @@ export const scenes: Scene[] = [
   },
   { name: 'sentiment', path: '/sentiment' },
   { name: 'sentiment-explanation', path: '/sentiment', prepare: openExplanation },
+  {
+    name: 'sentiment-error',
+    path: '/sentiment',
+    beforeLoad: (page, garita) => failRequests(page, garita, '/markets/sentiment'),
+  },
   {
     name: 'sentiment-offline',
     path: '/sentiment',
