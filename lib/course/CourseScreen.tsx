@@ -28,6 +28,7 @@ export function CourseScreen() {
             illustration="book"
             title={t`Todavía no hay lecciones`}
             message={t`La redacción está preparando el curso.`}
+            action={{ label: t`Actualizar`, onPress: () => void query.refetch() }}
           />
         }
       >

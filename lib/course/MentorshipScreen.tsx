@@ -32,6 +32,7 @@ export function MentorshipScreen() {
             illustration="calendar"
             title={t`No hay mentorías programadas`}
             message={t`La próxima aparecerá aquí en cuanto tenga fecha.`}
+            action={{ label: t`Actualizar`, onPress: () => void query.refetch() }}
           />
         }
       >

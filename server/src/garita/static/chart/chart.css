@@ -12,6 +12,9 @@ body {
 }
 
 body {
+  /* The library writes the last price in white on the usual dark orange, and in black on this. */
+  --negative: var(--light, #c2410c) var(--dark, #ff9466);
+
   container-type: inline-size;
   display: flex;
   flex-direction: column;
