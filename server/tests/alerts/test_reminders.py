@@ -223,3 +223,14 @@ async def test_restored_event_pushes_its_time_to_the_owner_of_a_reminder(
         "IPC de EE. UU.: evento restablecido",
         "Vuelve al calendario: miércoles 13 de enero, 9:30 a. m.",
     )
+
+
+async def test_cancelling_an_event_reads_no_device(client, session, database, user, headers, event):
+    await create_device(session, user=user)
+    await add_reminders(client, headers, event.id)
+
+    with record_statements(database) as statements:
+        await cancel_event(session, event.id, "editor")
+
+    assert statements
+    assert [statement for statement in statements if "device_tokens" in statement] == []

@@ -2,46 +2,63 @@
 
 from collections import defaultdict
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_datetime
+from pydantic import BaseModel
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from garita.alerts.delivery import enqueue_batches
 from garita.alerts.gateway import DevicePlatform, PushNotification
 from garita.alerts.models import DeviceToken
-from garita.calendar.models import EconomicEvent
+from garita.calendar.models import ChangeKind, EconomicEvent
 from garita.calendar.reminders.models import EventReminder
 from garita.calendar.reminders.service import build_retention_condition
 from garita.calendar.schedule import EventTiming
 from garita.core.clock import get_current_time
+from garita.core.outbox import enqueue_message
 
+NOTICE_KIND = "reminder_notice"
 NOTICE_LIFETIME = timedelta(days=1)
+
+
+class ReminderNotice(BaseModel):
+    """The editor's transaction stores only this, however many accounts have the reminder."""
+
+    event_id: UUID
+    change: ChangeKind
 
 
 async def notify_event_moved(session: AsyncSession, event: EconomicEvent) -> None:
     """Push the event's new time, in each device's zone, to the owners of its reminders."""
-    for time_zone, recipients in (await _group_devices_by_zone(session, event)).items():
-        body = _describe_new_time(event, ZoneInfo(time_zone))
-        await enqueue_batches(session, _build_notice(event, "cambio de hora", body), recipients)
+    await _enqueue_notice(session, event, ChangeKind.MOVED)
 
 
 async def notify_event_cancelled(session: AsyncSession, event: EconomicEvent) -> None:
     """Tell the owners of the event's reminders, whose closed app would still remind them."""
-    notice = _build_notice(event, "evento cancelado", "Ya no se publicará a la hora prevista.")
-    for recipients in (await _group_devices_by_zone(session, event)).values():
-        await enqueue_batches(session, notice, recipients)
+    await _enqueue_notice(session, event, ChangeKind.CANCELLED)
 
 
 async def notify_event_restored(session: AsyncSession, event: EconomicEvent) -> None:
     """Replace the cancellation notice. Opening the app schedules the reminder again."""
+    await _enqueue_notice(session, event, ChangeKind.RESTORED)
+
+
+async def fan_out_notice(session: AsyncSession, payload: dict[str, Any]) -> None:
+    notice = ReminderNotice.model_validate(payload)
+    event = await session.get(EconomicEvent, notice.event_id)
+    if event is None:
+        return
     for time_zone, recipients in (await _group_devices_by_zone(session, event)).items():
-        body = _describe_restored_time(event, ZoneInfo(time_zone))
-        await enqueue_batches(
-            session, _build_notice(event, "evento restablecido", body), recipients
-        )
+        notification = _build_notification(event, notice.change, ZoneInfo(time_zone))
+        await enqueue_batches(session, notification, recipients)
+
+
+async def _enqueue_notice(session: AsyncSession, event: EconomicEvent, change: ChangeKind) -> None:
+    await enqueue_message(session, NOTICE_KIND, ReminderNotice(event_id=event.id, change=change))
 
 
 async def _group_devices_by_zone(
@@ -76,9 +93,16 @@ def _format_local_time(event: EconomicEvent, time_zone: ZoneInfo) -> str:
     return format_datetime(event.datetime_utc, "EEEE d 'de' MMMM, h:mm a", time_zone, "es_PR")
 
 
-def _build_notice(event: EconomicEvent, change: str, body: str) -> PushNotification:
+def _build_notification(
+    event: EconomicEvent, change: ChangeKind, time_zone: ZoneInfo
+) -> PushNotification:
+    label, body = {
+        ChangeKind.MOVED: ("cambio de hora", _describe_new_time(event, time_zone)),
+        ChangeKind.CANCELLED: ("evento cancelado", "Ya no se publicará a la hora prevista."),
+        ChangeKind.RESTORED: ("evento restablecido", _describe_restored_time(event, time_zone)),
+    }[change]
     return PushNotification(
-        title=f"{event.subject}: {change}",
+        title=f"{event.subject}: {label}",
         body=body,
         target={"eventId": str(event.id)},
         collapse_id=f"schedule-{event.id}",
