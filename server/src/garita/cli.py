@@ -39,6 +39,8 @@ def start_api(host: str, port: int) -> None:
         app = create_app(load_settings(Settings), create_production_services())
         if not VENDOR_DIRECTORY.is_dir():
             raise ConfigurationError(f"{VENDOR_DIRECTORY} is missing; run npm run copy:vendor")
+    # A full collection over the imported modules would stall every request for 100 ms.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,

@@ -27,7 +27,7 @@ async def list_candles(
     """
     get_instrument(symbol)
     statement = (
-        select(Candle)
+        select(Candle.start_time, Candle.open, Candle.high, Candle.low, Candle.close)
         .where(Candle.symbol == symbol, Candle.timeframe == timeframe)
         .order_by(Candle.start_time.desc())
         .limit(limit + 1)
@@ -36,19 +36,11 @@ async def list_candles(
         statement = statement.where(Candle.start_time >= start_time)
     if end_time is not None:
         statement = statement.where(Candle.start_time < end_time)
-    candles = list(await session.scalars(statement))
+    rows = (await session.execute(statement)).all()
 
-    items = [_to_market_candle(candle) for candle in reversed(candles[:limit])]
-    next_cursor = f"{items[0].start_time:%Y-%m-%dT%H:%M:%SZ}" if len(candles) > limit else None
+    items = [
+        MarketCandle(**row._asdict(), end_time=get_candle_end(row.start_time, timeframe))
+        for row in reversed(rows[:limit])
+    ]
+    next_cursor = f"{items[0].start_time:%Y-%m-%dT%H:%M:%SZ}" if len(rows) > limit else None
     return Page(items=items, next_cursor=next_cursor)
-
-
-def _to_market_candle(candle: Candle) -> MarketCandle:
-    return MarketCandle(
-        start_time=candle.start_time,
-        end_time=get_candle_end(candle.start_time, candle.timeframe),
-        open=candle.open,
-        high=candle.high,
-        low=candle.low,
-        close=candle.close,
-    )
