@@ -96,11 +96,12 @@ def _format_local_time(event: EconomicEvent, time_zone: ZoneInfo) -> str:
 def _build_notification(
     event: EconomicEvent, change: ChangeKind, time_zone: ZoneInfo
 ) -> PushNotification:
-    label, body = {
-        ChangeKind.MOVED: ("cambio de hora", _describe_new_time(event, time_zone)),
-        ChangeKind.CANCELLED: ("evento cancelado", "Ya no se publicará a la hora prevista."),
-        ChangeKind.RESTORED: ("evento restablecido", _describe_restored_time(event, time_zone)),
-    }[change]
+    if change is ChangeKind.CANCELLED:
+        label, body = "evento cancelado", "Ya no se publicará a la hora prevista."
+    elif change is ChangeKind.RESTORED:
+        label, body = "evento restablecido", _describe_restored_time(event, time_zone)
+    else:
+        label, body = "cambio de hora", _describe_new_time(event, time_zone)
     return PushNotification(
         title=f"{event.subject}: {label}",
         body=body,
